@@ -1,0 +1,63 @@
+import { stem } from 'porter2';
+import { createWordSet } from './words';
+
+/** Verbs that ask for the same thing, keyed by the action that they name. */
+const VERBS_BY_ACTION = {
+  acquire: 'buy bought get got grab order purchase need restock reorder',
+  arrange: 'book schedule reserve arrange reschedule rebook confirm',
+  cancel: 'cancel quit unsubscribe terminate',
+  check: 'check review verify inspect proofread',
+  clean: 'clean wash tidy scrub wipe declutter clear',
+  collect: 'collect fetch',
+  complete: 'finish complete start begin continue do make made sort',
+  contact: `call phone ring rang text email message contact ask tell told talk
+    speak spoke reply respond ping chase`,
+  empty: 'empty unload',
+  learn: 'learn practice practise study revise rehearse',
+  mow: 'mow cut trim prune',
+  move: 'move transfer',
+  pay: 'pay paid settle',
+  prepare: 'prepare prep plan organize organise create',
+  renew: 'renew refill extend',
+  repair: 'fix repair mend patch',
+  replace: 'replace change swap',
+  search: 'find research compare',
+  send: 'send sent mail post submit ship file forward',
+  view: 'watch see saw visit',
+  write: 'write wrote written draft',
+};
+
+/** Verbs that start a task and have no synonym above. */
+const OTHER_TASK_VERBS = createWordSet(`
+  add apply assemble attend backup bake borrow bring build charge choose close
+  cook decide defrost delete deposit discuss donate download drop dust edit feed
+  fill fold give go hang help hire install invite iron join keep leave lend let
+  lock look measure meet mop open pack paint pick plant print put read record
+  recycle register remind remove rent reset return sell set sew share sharpen
+  sign stop sweep take teach thank throw try turn unpack update upload use
+  vacuum walk water wrap`);
+
+const VERB_ACTION_PAIRS = [
+  ...Object.entries(VERBS_BY_ACTION).flatMap(([action, verbs]) =>
+    [...createWordSet(verbs)].map(verb => [verb, action]),
+  ),
+  ...[...OTHER_TASK_VERBS].map(verb => [verb, verb]),
+];
+const ACTIONS_BY_VERB = new Map(VERB_ACTION_PAIRS);
+const ACTIONS_BY_STEM = new Map(
+  VERB_ACTION_PAIRS.map(([verb, action]) => [stem(verb), action]),
+);
+
+/** Tells whether the lowercase `word` can start a task. */
+export function isTaskVerb(word) {
+  return ACTIONS_BY_VERB.has(word);
+}
+
+/** Returns the action that `word` or its -ed or -ing form names, or undefined. */
+export function getAction(word) {
+  const isInflected = word.endsWith('ed') || word.endsWith('ing');
+  return (
+    ACTIONS_BY_VERB.get(word) ??
+    (isInflected ? ACTIONS_BY_STEM.get(stem(word)) : undefined)
+  );
+}

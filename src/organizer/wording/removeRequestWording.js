@@ -1,0 +1,73 @@
+import { collapseWhitespace } from '../../utils/text';
+
+const HESITATION = /(?:, )?\b(?:[Uu]+[mh]+|[Ee]rm+|[Hh]m+)\b(?!-)[,.…]*/g;
+const PARENTHETICAL_FILLER = /, (?:like|you know|i mean|basically),/gi;
+const STUTTER = /\b(i|the|a|to|and|my|we)(?:,? \1\b(?!['’-]))+/gi;
+
+const CREATE = '(?:set ?up|set|create|make|add|schedule|put in|give me|i need)';
+const REMINDER = '(?:an? )?(?:\\w+ )?(?:reminder|alarm|alert)';
+const LINK = '(?:to|that|about|of|for|saying)';
+const EMPHASIS = '(?:(?:really|still|also|just|probably|definitely) )*';
+const OBLIGATION = '(?:(?:need|have|got|ought) to|gotta|must|should)';
+const TASK_LIST = '(?:to[- ]?do list|to[- ]?dos|reminders|calendar|schedule)';
+
+/** Wording that comes before the content of a note. */
+const LEAD_INS = [
+  '(?:ok|okay|oh|hey|yeah|alright|anyway|actually|basically|and|also|please)',
+  '(?:well|right|like|listen|look|hi|yes|now)(?=,)',
+  'so(?! (?:far|much|many|glad|happy|proud|tired|sad|excited|grateful)\\b)',
+  "(?:let me (?:think|see)|let's see|one more thing|quick one)(?=[,.:])",
+  '(?:by the way|before i forget|while i remember)',
+  '(?:can|could|will|would) you',
+  "i(?: want| need| would like|'d like)(?: for)? you to",
+  `(?:remind|alert|notify) me(?: ${LINK})?`,
+  `${CREATE} ${REMINDER}(?: for me)?(?: ${LINK}|(?=[:,]))`,
+  `reminder(?: ${LINK}|(?=[:,]))`,
+  `(?:don't|dont|do not|(?:i )?(?:mustn't|can't))(?: let me)? forget ${LINK}`,
+  "(?:don't|dont|do not)(?: let me)? forget(?=[:,]| i | we )",
+  '(?:remember|remind|make sure|be sure) to',
+  'remember(?: that|(?=[:,]))',
+  '(?:a |just a )?(?:quick )?note(?: to (?:my)?self| that|(?=[:,]))',
+  `(?:make|take) a note(?: ${LINK})?`,
+  '(?:todo|(?:to[- ]do|task)(?=:))',
+  `(?:i|we)(?:'ve)? ${EMPHASIS}${OBLIGATION}(?! (?:have|be|not|say|admit)\\b)`,
+  `${EMPHASIS}(?:(?:need|have|got) to|gotta)(?! be\\b)`,
+  '(?:really|probably|definitely)(?= (?:get|go|call|book|start|buy)\\b)',
+  'i (?:was (?:just )?thinking|just (?:remembered|realized))(?! about| of)(?: that)?',
+];
+const LEAD_IN = new RegExp(
+  `^(?:${LEAD_INS.join('|').replaceAll("'", "['’]")})[\\s,.:!…]+(?:[-–—] )?`,
+  'i',
+);
+
+const TASK_LIST_REQUEST = new RegExp(
+  `^(?:add|put) (.+) (?:to|on|in) (?:my|the|our) ${TASK_LIST}\\b`,
+  'i',
+);
+const SIGN_OFF = /(?:,? please|[,.] (?:thanks|thank you|okay|yeah))[.!?]*$/i;
+const LEADING_PUNCTUATION = /^[\s,.;:…]+/;
+
+/** Removes the sounds and repeats that dictation leaves in `text`. */
+export function removeHesitations(text) {
+  return collapseWhitespace(
+    text
+      .replace(HESITATION, ' ')
+      .replace(PARENTHETICAL_FILLER, ' ')
+      .replace(STUTTER, '$1'),
+  );
+}
+
+function removeLeadIns(text) {
+  let remainder = text.replace(LEADING_PUNCTUATION, '');
+  while (LEAD_IN.test(remainder)) {
+    remainder = remainder.replace(LEAD_IN, '');
+  }
+  return remainder;
+}
+
+/** Removes wording addressed to the app: "okay, remind me to call Al" gives "call Al". */
+export function removeRequestWording(text) {
+  return removeLeadIns(text)
+    .replace(TASK_LIST_REQUEST, '$1')
+    .replace(SIGN_OFF, '');
+}

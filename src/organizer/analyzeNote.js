@@ -1,5 +1,7 @@
 import { parseUtterance } from '../parsing/parseUtterance';
 import { sanitizeText } from '../utils/text';
+import { parseNotebookRequest } from './filing/parseNotebookRequest';
+import { isForeignText } from './wording/isForeignText';
 import {
   removeHesitations,
   removeRequestWording,
@@ -12,17 +14,44 @@ const EXCERPT_LENGTH = 400;
 /** The organizer reads only what was found, so these settings affect no result. */
 const PARSER_SETTINGS = { defaultReminderHour: 9, currency: 'USD' };
 
-/**
- * Prepares a note for filing, titling and merging. Returns the fields of
- * `parseUtterance`, the opening of the note as `text`, and as `content` that
- * opening without hesitations, request wording and reminder times.
- */
-export function analyzeNote(fullText, capturedAt) {
-  const text = sanitizeText(fullText.trim().slice(0, EXCERPT_LENGTH));
-  const parsed = parseUtterance(text, { ...PARSER_SETTINGS, now: capturedAt });
+const APPOINTMENT_LEAD_IN = /^(?:i|we)(?: have|['’]ve got) an? (?!lot|few)/i;
+const LIST_REQUEST =
+  /\b(?:add|added|put) (?:.+ )?(?:to|on) (?:the |my |our )?((?:\w+ ){0,2})list\b(?! of)/i;
+
+function extractContent(text, hasReminder) {
   const fluentText = removeHesitations(text);
-  const content = removeRequestWording(
-    parsed.reminders.length > 0 ? removeTimeWording(fluentText) : fluentText,
-  );
-  return { ...parsed, text, content };
+  const content = hasReminder
+    ? removeRequestWording(removeTimeWording(fluentText)).replace(
+        APPOINTMENT_LEAD_IN,
+        '',
+      )
+    : removeRequestWording(fluentText);
+  return /\w/.test(content) ? content : text;
+}
+
+/**
+ * Prepares the opening of a note for filing, titling and merging. Returns the
+ * fields of `parseUtterance`, and:
+ * - `requestedNotebook`: the notebook that the note names, or null;
+ * - `listName`: "shopping" in "add tea to the shopping list", '' for "the list", or null;
+ * - `text`: the opening without its notebook request;
+ * - `content`: `text` without hesitations, request wording and reminder times;
+ * - `isForeign`: whether it is in another language, which leaves `content` as it was.
+ */
+export function analyzeNote(fullText, { notebookNames, capturedAt, model }) {
+  const excerpt = sanitizeText(fullText.trim().slice(0, EXCERPT_LENGTH));
+  const { notebook, text } = parseNotebookRequest(excerpt, notebookNames);
+  const parsed = parseUtterance(text, { ...PARSER_SETTINGS, now: capturedAt });
+  const isForeign = isForeignText(text, model.isKnownWord);
+  const content = isForeign
+    ? text
+    : extractContent(text, parsed.reminders.length > 0);
+  return {
+    ...parsed,
+    requestedNotebook: notebook,
+    listName: LIST_REQUEST.exec(content)?.[1].trim() ?? null,
+    text,
+    content,
+    isForeign,
+  };
 }

@@ -1,7 +1,7 @@
 import { INBOX_NOTEBOOK_NAME } from '../constants/notebooks';
 import { analyzeNote } from './analyzeNote';
 import { loadFilingModel } from './classifier/loadFilingModel';
-import { chooseNotebook } from './filing/chooseNotebook';
+import { createNotebookChooser } from './filing/createNotebookChooser';
 import { createMergeMatcher } from './merging/createMergeMatcher';
 import { createHeading } from './titles/createHeading';
 
@@ -9,21 +9,38 @@ import { createHeading } from './titles/createHeading';
 export function createOnDeviceOrganizer() {
   const findMergeTarget = createMergeMatcher();
   let model;
+  let chooseNotebook;
 
+  /** Loads the classifier once. `organize` calls it if the app has not. */
   function loadModel() {
     model ??= loadFilingModel();
+    chooseNotebook ??= createNotebookChooser(model);
   }
 
-  async function organize(text, notebookNames, recentNotes, { capturedAt }) {
+  /**
+   * @param {string} text
+   * @param {string[]} notebookNames
+   * @param {{id, title, summary?, notebook?, hasOpenList?, updatedAt?}[]} recentNotes Newest first.
+   * @param {{capturedAt: number, filingExamples?: {text, notebook}[]}} context
+   *   `filingExamples` holds the notes that the user moved, newest first.
+   * @returns The `Organizer` result. The app parses times, money and places itself.
+   */
+  async function organize(
+    text,
+    notebookNames,
+    recentNotes,
+    { capturedAt, filingExamples = [] },
+  ) {
     loadModel();
-    const note = analyzeNote(text, capturedAt);
-    const notebook = chooseNotebook(note, model);
+    const note = analyzeNote(text, { notebookNames, capturedAt, model });
+    const notebook = chooseNotebook(note, notebookNames, filingExamples);
     return {
       notebook: notebookNames.includes(notebook)
         ? notebook
         : INBOX_NOTEBOOK_NAME,
       ...createHeading(note),
-      mergeIntoNoteId: findMergeTarget(note, recentNotes)?.id ?? null,
+      mergeIntoNoteId:
+        findMergeTarget(note, recentNotes, capturedAt)?.id ?? null,
       reminderAt: null,
       money: [],
       places: [],

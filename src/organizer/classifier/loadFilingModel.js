@@ -10,5 +10,5 @@ export function loadFilingModel() {
     require('../../assets/classifier/weights.json'),
     wordVectors,
   );
-  return { ...wordVectors, classifyWords };
+  return { ...wordVectors, classifyWords, isKnownWord: () => true };
 }

@@ -1,26 +1,96 @@
-import { parseListAddition } from '../../parsing/lists/parseListAddition';
+import { isSameDay } from 'date-fns/isSameDay';
 import { createListCache } from '../createListCache';
-import { isSameMatter } from './isSameMatter';
+import { NOTEBOOK_NAMES } from '../notebookNames';
+import { hasOtherDate } from './conflicts';
+import { findOpenList } from './findOpenList';
+import { countSharedTerms, isSameMatter } from './isSameMatter';
 import { parseStatement } from './parseStatement';
 
-/** Returns `findMergeTarget(note, recentNotes)`, which gives a recent note or undefined. */
+const TOPIC = /\b(?:about|regarding) (.+)/i;
+const PAST_EVENT =
+  /^(?:i |we )?(?:ran|swam|slept|ate|had|took|went|did|felt|\w{2,}[^e ]ed) /i;
+
+/** A payment may settle a task to pay or buy; any other amount is its own ledger entry. */
+function canTakeMoney(statement, title) {
+  return (
+    ['pay', 'acquire'].includes(title.action) &&
+    statement.action === title.action
+  );
+}
+
+/** What happened on an earlier day is not what happened today, even in the same words. */
+function isEarlierRecord({ title, notebook, updatedAt }, capturedAt) {
+  const isRecord =
+    notebook === NOTEBOOK_NAMES.journal ||
+    notebook === NOTEBOOK_NAMES.expenses ||
+    PAST_EVENT.test(title);
+  return isRecord && !isSameDay(updatedAt ?? capturedAt, capturedAt);
+}
+
+/** The title "Call the plumber" leaves its topic to the summary. */
+function hasOtherTopic(note, { summary = '' }) {
+  const [noteTerms, summaryTerms] = [note.content, summary].map(
+    text => parseStatement(TOPIC.exec(text)?.[1] ?? '').terms,
+  );
+  return (
+    noteTerms.length > 0 &&
+    summaryTerms.length > 0 &&
+    !noteTerms.some(term => summaryTerms.includes(term))
+  );
+}
+
+function canMerge(note, statement, { recentNote, title }, capturedAt) {
+  const isTaskForExpense =
+    statement.action && recentNote.notebook === NOTEBOOK_NAMES.expenses;
+  const isLongerList = note.listItems.length > title.phrases.length;
+  return (
+    (note.money.length === 0 || canTakeMoney(statement, title)) &&
+    (note.isReschedule || !hasOtherDate(statement, title)) &&
+    (recentNote.hasOpenList || !isLongerList) &&
+    !isTaskForExpense &&
+    !isEarlierRecord(recentNote, capturedAt) &&
+    !hasOtherTopic(note, recentNote)
+  );
+}
+
+/** Picks the match that shares the most terms, unless a different matter shares as many. */
+function selectBestMatch(matches, statement) {
+  const scoreMatch = ({ title }) =>
+    countSharedTerms(statement, title) +
+    (title.action === statement.action ? 1 : 0);
+  const bestScore = Math.max(...matches.map(scoreMatch));
+  const [best, ...rivals] = matches.filter(
+    match => scoreMatch(match) === bestScore,
+  );
+  const isUnambiguous = rivals.every(({ title }) =>
+    isSameMatter(title, best.title),
+  );
+  return isUnambiguous ? best?.recentNote : undefined;
+}
+
+/**
+ * Returns `findMergeTarget(note, recentNotes, capturedAt)`, which gives the recent
+ * note that `note` belongs to, or undefined. It prefers a missed merge to a wrong one.
+ */
 export function createMergeMatcher() {
   const parseTitles = createListCache(parseStatement);
 
-  return function findMergeTarget(note, recentNotes) {
-    if (note.money.length > 0) {
-      return undefined;
-    }
-    if (
-      /\blist\b/i.test(note.text) &&
-      parseListAddition(note.text).length > 0
-    ) {
-      return recentNotes.find(({ hasOpenList }) => hasOpenList);
-    }
+  function findSameMatter(note, recentNotes, capturedAt) {
     const statement = parseStatement(note.content);
-    const titles = parseTitles(recentNotes.map(({ title }) => title));
-    return recentNotes[
-      titles.findIndex(title => isSameMatter(statement, title))
-    ];
+    const matches = parseTitles(recentNotes.map(({ title }) => title))
+      .map((title, index) => ({ title, recentNote: recentNotes[index] }))
+      .filter(({ title }) => isSameMatter(statement, title))
+      .filter(match => canMerge(note, statement, match, capturedAt));
+    return selectBestMatch(matches, statement);
+  }
+
+  return function findMergeTarget(note, recentNotes, capturedAt) {
+    const target =
+      findOpenList(note, recentNotes, capturedAt) ??
+      findSameMatter(note, recentNotes, capturedAt);
+    const { requestedNotebook } = note;
+    return requestedNotebook && target?.notebook !== requestedNotebook
+      ? undefined
+      : target;
   };
 }

@@ -48,22 +48,23 @@ const SYNONYM_GROUPS = [
   'electricity electric power',
   'internet broadband wifi',
   'resume cv',
-  'presentation slides',
+  'alarm detector',
+  'leak leaky drip',
   'exam test',
   'sneakers trainers',
   'sunscreen sunblock',
   'yogurt yoghurt',
   'vegetables veggies veg',
-  'one 1',
-  'two 2',
-  'three 3',
-  'four 4',
-  'five 5',
-  'six 6',
-  'seven 7',
-  'eight 8',
-  'nine 9',
-  'ten 10',
+  '1 one',
+  '2 two',
+  '3 three',
+  '4 four',
+  '5 five',
+  '6 six',
+  '7 seven',
+  '8 eight',
+  '9 nine',
+  '10 ten',
 ];
 
 const CANONICAL_STEMS = new Map(
@@ -91,9 +92,24 @@ function createTermSet(list) {
   return new Set([...createWordSet(list)].map(getTerm));
 }
 
-/** Terms that do not tell two things apart: "the dentist" is "the dentist appointment". */
-export const GENERIC_TERMS = createTermSet(`
-  appointment bill payment membership subscription booking reservation renewal
-  number deadline due date time new fresh extra few couple pack bag box bottle
-  carton loaf dozen quick annual usual urgent ready done store shop supermarket
-  list low nearly almost want like think try go keep forget remember one`);
+/** Terms that never tell two things apart: "the dentist" is "the dentist appointment". */
+export const FILLER_TERMS = createTermSet(`
+  appointment reservation number deadline due date time new fresh extra few
+  couple dozen quick annual usual urgent ready overdue low nearly almost finally
+  sometime first`);
+
+/** Nouns that a restated task may add or omit: "pay the gas" and "pay the gas bill". */
+export const OPTIONAL_TERMS = createTermSet(`
+  bill payment fee membership subscription form paperwork application checkup
+  carton loaf`);
+
+/** Subjects of many unrelated notes, so that sharing one shows nothing. */
+export const BROAD_TERMS = createTermSet(`
+  mom dad grandma grandpa kid baby wife husband sister brother boss neighbor cat
+  dog car bike house apartment kitchen bathroom bedroom room garage garden
+  office school work gym phone computer fridge oven dishwasher breakfast lunch
+  dinner meeting email`);
+
+/** Modifiers that pick out a different one of the same kind. */
+export const CONTRAST_TERMS = createTermSet(`
+  other second third spare old front rear upstairs downstairs guest work`);

@@ -1,30 +1,97 @@
-import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
+import { selectTopicWords, splitWords } from '../wording/words';
 import {
-  capitalizeFirstLetter,
-  collapseWhitespace,
-  truncateText,
-} from '../../utils/text';
-import { splitTitle } from './splitTitle';
+  capitalizePronounI,
+  formatSummary,
+  formatTitle,
+} from './formatHeading';
+import { PREFERRED_TITLE_LENGTH, splitTitle } from './splitTitle';
 
-function formatTitle(text) {
-  const title = text.replace(/[\s,.;:]+$/, '') || text;
-  return truncateText(capitalizeFirstLetter(title), MAX_TITLE_LENGTH);
+const PAYMENT_WORDS = ['paid', 'spent', 'got', 'received', 'cost', 'bought'];
+
+const LIST_TITLES_BY_VERB = [
+  [/\b(?:buy|need|grab|get|order|pick up|out of)\b/i, 'Shopping list'],
+  [/\b(?:pack|bring)\b/i, 'Packing list'],
+];
+
+const LIST_LABEL = /^([^:,\n]+)(?::\s|\n(?=[-*•\d[]))/;
+const PHONE_INTRODUCTION = /[\s,:]*(?:\b(?:on|at|is) )?$/i;
+
+/** The card shows the amounts, so the title is their labels and the summary is for other details. */
+function splitMoneyNote({ content, money }) {
+  const labels = [...new Set(money.map(({ label }) => label))];
+  const shownWords = money.flatMap(({ label, raw }) =>
+    splitWords(`${label} ${raw}`),
+  );
+  const hasDetails = selectTopicWords(splitWords(content)).some(
+    word => !shownWords.includes(word) && !PAYMENT_WORDS.includes(word),
+  );
+  return { head: labels.join(', '), tail: hasDetails ? content : '' };
 }
 
-function formatSummary(text) {
-  const summary = text.replace(/^(?:[-–—,;:] |and )+/, '').trim();
-  const sentence = /[a-z\d]$/i.test(summary) ? `${summary}.` : summary;
-  return truncateText(capitalizeFirstLetter(sentence), MAX_SUMMARY_LENGTH);
+/** The card shows the items, so a long list is named instead of repeated. */
+function findListTitle({ content, listItems, listName }) {
+  if (listName) {
+    return `${listName} list`;
+  }
+  if (listItems.length === 0) {
+    return undefined;
+  }
+  const label = LIST_LABEL.exec(content)?.[1];
+  if (label || content.length <= PREFERRED_TITLE_LENGTH) {
+    return label;
+  }
+  const [opening] = content.toLowerCase().split(listItems[0].toLowerCase());
+  return LIST_TITLES_BY_VERB.find(([verb]) => verb.test(opening))?.[1];
+}
+
+function getHostName({ value }) {
+  return value.split(/[/?#]/)[2].replace(/^www\./, '');
+}
+
+function shortenLinks(text, links) {
+  return links.reduce(
+    (current, link) => current.replace(link.raw, () => getHostName(link)),
+    text,
+  );
+}
+
+/** Moves a phone number that closes the title to the summary: "Call Al" and "555-0123". */
+function movePhoneNumber({ head, tail }, [phone]) {
+  const offset = phone ? head.indexOf(phone.raw) : -1;
+  if (offset === -1 || /\w/.test(head.slice(offset + phone.raw.length))) {
+    return { head, tail };
+  }
+  const subject = head.slice(0, offset).replace(PHONE_INTRODUCTION, '');
+  const phoneNumber = head.slice(offset).replace(/\d$/, '$&,');
+  return subject.includes(' ')
+    ? { head: subject, tail: `${phoneNumber} ${tail}` }
+    : { head, tail };
+}
+
+function splitNote(note) {
+  if (note.isForeign) {
+    return splitTitle(note.content);
+  }
+  if (note.money.length > 0) {
+    return splitMoneyNote(note);
+  }
+  const listTitle = findListTitle(note);
+  if (listTitle) {
+    return { head: listTitle, tail: '' };
+  }
+  const content = capitalizePronounI(shortenLinks(note.content, note.links));
+  return movePhoneNumber(splitTitle(content), note.phones);
 }
 
 /** Returns the `{title, summary}` of a note from `analyzeNote`. */
-export function createHeading({ text, content, money }) {
-  if (money.length > 0) {
-    return { title: formatTitle(money[0].label), summary: '' };
-  }
-  if (content === '') {
-    return { title: formatTitle(collapseWhitespace(text)), summary: '' };
-  }
-  const { head, tail } = splitTitle(content);
-  return { title: formatTitle(head), summary: formatSummary(tail) };
+export function createHeading(note) {
+  const { head, tail } = splitNote(note);
+  const titleWords = splitWords(head);
+  const repeatsTitle = splitWords(tail).every(word =>
+    titleWords.includes(word),
+  );
+  return {
+    title: formatTitle(head),
+    summary: repeatsTitle ? '' : formatSummary(tail),
+  };
 }

@@ -5,15 +5,16 @@ import { createWordSet } from './words';
 const VERBS_BY_ACTION = {
   acquire: 'buy bought get got grab order purchase need restock reorder',
   arrange: 'book schedule reserve arrange reschedule rebook confirm',
+  ask: 'ask tell told talk speak spoke',
+  call: 'call phone ring rang contact chase',
   cancel: 'cancel quit unsubscribe terminate',
   check: 'check review verify inspect proofread',
   clean: 'clean wash tidy scrub wipe declutter clear',
   collect: 'collect fetch',
   complete: 'finish complete start begin continue do make made sort',
-  contact: `call phone ring rang text email message contact ask tell told talk
-    speak spoke reply respond ping chase`,
   empty: 'empty unload',
   learn: 'learn practice practise study revise rehearse',
+  message: 'text email message reply respond answer ping',
   mow: 'mow cut trim prune',
   move: 'move transfer',
   pay: 'pay paid settle',
@@ -21,6 +22,7 @@ const VERBS_BY_ACTION = {
   renew: 'renew refill extend',
   repair: 'fix repair mend patch',
   replace: 'replace change swap',
+  run: 'run ran jog',
   search: 'find research compare',
   send: 'send sent mail post submit ship file forward',
   view: 'watch see saw visit',
@@ -30,7 +32,7 @@ const VERBS_BY_ACTION = {
 /** Verbs that start a task and have no synonym above. */
 const OTHER_TASK_VERBS = createWordSet(`
   add apply assemble attend backup bake borrow bring build charge choose close
-  cook decide defrost delete deposit discuss donate download drop dust edit feed
+  cook decide defrost delete deposit discuss donate download drink drop dust eat edit feed
   fill fold give go hang help hire install invite iron join keep leave lend let
   lock look measure meet mop open pack paint pick plant print put read record
   recycle register remind remove rent reset return sell set sew share sharpen
@@ -51,6 +53,11 @@ const ACTIONS_BY_STEM = new Map(
 /** Tells whether the lowercase `word` can start a task. */
 export function isTaskVerb(word) {
   return ACTIONS_BY_VERB.has(word);
+}
+
+/** Tells whether the lowercase `word` is a verb for getting in touch with someone. */
+export function isContactVerb(word) {
+  return ['ask', 'call', 'message'].includes(ACTIONS_BY_VERB.get(word));
 }
 
 /** Returns the action that `word` or its -ed or -ing form names, or undefined. */

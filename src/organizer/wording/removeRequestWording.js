@@ -1,19 +1,21 @@
-import { collapseWhitespace } from '../../utils/text';
+import { isTaskVerb } from './actions';
+import { normalizeSpacing } from './words';
 
 const HESITATION = /(?:, )?\b(?:[Uu]+[mh]+|[Ee]rm+|[Hh]m+)\b(?!-)[,.…]*/g;
 const PARENTHETICAL_FILLER = /, (?:like|you know|i mean|basically),/gi;
-const STUTTER = /\b(i|the|a|to|and|my|we)(?:,? \1\b(?!['’-]))+/gi;
+const STUTTER = /\b(i|the|a|to|and|my|we)(?:,? +\1\b(?!['’-]))+/gi;
 
 const CREATE = '(?:set ?up|set|create|make|add|schedule|put in|give me|i need)';
 const REMINDER = '(?:an? )?(?:\\w+ )?(?:reminder|alarm|alert)';
-const LINK = '(?:to|that|about|of|for|saying)';
+const LINK = '(?:to|that|saying|(?:about|of|for)(?: the| my)?)';
 const EMPHASIS = '(?:(?:really|still|also|just|probably|definitely) )*';
 const OBLIGATION = '(?:(?:need|have|got|ought) to|gotta|must|should)';
 const TASK_LIST = '(?:to[- ]?do list|to[- ]?dos|reminders|calendar|schedule)';
 
 /** Wording that comes before the content of a note. */
 const LEAD_INS = [
-  '(?:ok|okay|oh|hey|yeah|alright|anyway|actually|basically|and|also|please)',
+  '(?:um+|uh+|er|erm|hm+)(?=,)',
+  '(?:ok|okay|oh(?! my)|hey|yeah|alright|anyway|actually|basically|and|also|please)',
   '(?:well|right|like|listen|look|hi|yes|now)(?=,)',
   'so(?! (?:far|much|many|glad|happy|proud|tired|sad|excited|grateful)\\b)',
   "(?:let me (?:think|see)|let's see|one more thing|quick one)(?=[,.:])",
@@ -30,8 +32,8 @@ const LEAD_INS = [
   '(?:a |just a )?(?:quick )?note(?: to (?:my)?self| that|(?=[:,]))',
   `(?:make|take) a note(?: ${LINK})?`,
   '(?:todo|(?:to[- ]do|task)(?=:))',
-  `(?:i|we)(?:'ve)? ${EMPHASIS}${OBLIGATION}(?! (?:have|be|not|say|admit)\\b)`,
-  `${EMPHASIS}(?:(?:need|have|got) to|gotta)(?! be\\b)`,
+  `(?:i|we)(?:'ve)? ${EMPHASIS}${OBLIGATION}(?! (?:have|be|not|never|say|admit|know)\\b)`,
+  `${EMPHASIS}(?:(?:need|have|got) to|gotta)(?! (?:be|know)\\b)`,
   '(?:really|probably|definitely)(?= (?:get|go|call|book|start|buy)\\b)',
   'i (?:was (?:just )?thinking|just (?:remembered|realized))(?! about| of)(?: that)?',
 ];
@@ -44,12 +46,15 @@ const TASK_LIST_REQUEST = new RegExp(
   `^(?:add|put) (.+) (?:to|on|in) (?:my|the|our) ${TASK_LIST}\\b`,
   'i',
 );
+const INNER_REQUEST = /, (?:can you |please )*remind me to /i;
+const NEGATED_TASK = /^not (?:to )?(\w+)/;
+const POLITE_QUESTION = /^(?:\w+,? )?(?:can|could|will|would) you /i;
 const SIGN_OFF = /(?:,? please|[,.] (?:thanks|thank you|okay|yeah))[.!?]*$/i;
 const LEADING_PUNCTUATION = /^[\s,.;:…]+/;
 
 /** Removes the sounds and repeats that dictation leaves in `text`. */
 export function removeHesitations(text) {
-  return collapseWhitespace(
+  return normalizeSpacing(
     text
       .replace(HESITATION, ' ')
       .replace(PARENTHETICAL_FILLER, ' ')
@@ -57,7 +62,8 @@ export function removeHesitations(text) {
   );
 }
 
-function removeLeadIns(text) {
+/** Removes the wording that precedes the content of `text`. */
+export function removeLeadIns(text) {
   let remainder = text.replace(LEADING_PUNCTUATION, '');
   while (LEAD_IN.test(remainder)) {
     remainder = remainder.replace(LEAD_IN, '');
@@ -67,7 +73,12 @@ function removeLeadIns(text) {
 
 /** Removes wording addressed to the app: "okay, remind me to call Al" gives "call Al". */
 export function removeRequestWording(text) {
-  return removeLeadIns(text)
+  const content = removeLeadIns(text)
     .replace(TASK_LIST_REQUEST, '$1')
-    .replace(SIGN_OFF, '');
+    .replace(INNER_REQUEST, ', ')
+    .replace(SIGN_OFF, '')
+    .replace(NEGATED_TASK, (match, verb) =>
+      isTaskVerb(verb) ? `don't ${verb}` : match,
+    );
+  return POLITE_QUESTION.test(text) ? content.replace(/\?$/, '') : content;
 }

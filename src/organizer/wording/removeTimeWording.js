@@ -1,15 +1,15 @@
 import { findTimeSpans } from '../../parsing/times/findTimeSpans';
-import { collapseWhitespace } from '../../utils/text';
 import {
   AUXILIARY_VERBS,
   DETERMINERS,
   NEGATIONS,
   createWordSet,
+  normalizeSpacing,
   splitWords,
 } from './words';
 
 const TRAILING_TIME_PREPOSITION =
-  /\b(?:(?:on|at|by|in|around|this|next|every|later|starting)(?: the)? )+$/i;
+  /\b(?:(?:on|at|by|in|around|this|next|every|later|starting|first thing)(?: the)? )+$/i;
 
 /** After one of these, a time completes the phrase: "rent is due on Friday". */
 const WORDS_NEEDING_A_TIME = new Set([
@@ -56,7 +56,5 @@ export function removeTimeWording(text) {
     },
     text,
   );
-  return collapseWhitespace(remainder)
-    .replace(/ ([,.;!?])(?= |$)/g, '$1')
-    .replace(/,([,.;!?])/g, '$1');
+  return normalizeSpacing(remainder);
 }

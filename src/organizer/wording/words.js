@@ -13,6 +13,15 @@ export function normalizeCase(text) {
   return text.toLowerCase().replaceAll('’', "'");
 }
 
+/** Closes the gaps that removed words leave in `text`, and keeps its line breaks. */
+export function normalizeSpacing(text) {
+  return text
+    .replace(/\s+/g, gap => (gap.includes('\n') ? '\n' : ' '))
+    .replace(/ ([,.;:!?])(?=\s|$)/g, '$1')
+    .replace(/,([,.;!?])/g, '$1')
+    .trim();
+}
+
 /** Returns the lowercase words of `text`, contractions kept whole. */
 export function splitWords(text) {
   return normalizeCase(text).match(WORD) ?? [];
@@ -36,6 +45,12 @@ export const SUBJECT_PRONOUNS = createWordSet(`
 export const AUXILIARY_VERBS = createWordSet(`
   am is are was were be been being has have had do does did will would can
   could shall should may might must`);
+
+/** Verbs that follow the subject of a remark: "the passport expires in March". */
+export const PREDICATE_VERBS = createWordSet(`
+  say says said need needs want wants think thinks start starts ends expire
+  expires cost costs take takes took come comes coming came arrives leaves opens
+  closes renews charges looks seems keeps goes going went gets getting got`);
 
 export const NEGATIONS = createWordSet(`
   no not never don't dont doesn't didn't can't cant cannot couldn't won't

@@ -1,0 +1,65 @@
+import { getAction } from '../wording/actions';
+import { MONTHS, WEEKDAYS, createWordSet } from '../wording/words';
+import { CONTRAST_TERMS, OPTIONAL_TERMS } from './terms';
+
+const SEPARATION_WORDS = createWordSet('another separate different');
+
+function isQualifier({ word, term }, title) {
+  const namesTitleAction = title.action && getAction(word) === title.action;
+  return (
+    !title.terms.includes(term) &&
+    !OPTIONAL_TERMS.has(term) &&
+    !/^\d+$/.test(term) &&
+    !namesTitleAction &&
+    !word.startsWith(title.words[0])
+  );
+}
+
+/**
+ * Tells whether `phrase` narrows the title's subject to something else: "almond
+ * milk", "milk frother" or "Ann's passport". A subject of several terms, given in
+ * full, survives a description before it: "the leaking kitchen tap".
+ */
+function namesOtherSubject(phrase, note, title) {
+  const allowsDescription =
+    title.terms.length > 1 &&
+    title.terms.every(term => note.terms.includes(term));
+  const firstSharedIndex = phrase.findIndex(({ term }) =>
+    title.terms.includes(term),
+  );
+  return (
+    firstSharedIndex !== -1 &&
+    phrase.some(
+      (token, index) =>
+        isQualifier(token, title) &&
+        (index > firstSharedIndex ||
+          !allowsDescription ||
+          token.word.endsWith("'s") ||
+          CONTRAST_TERMS.has(token.term)),
+    )
+  );
+}
+
+/** Tells whether both statements name a weekday, or both a month, and share none. */
+export function hasOtherDate(note, title) {
+  return [WEEKDAYS, MONTHS].some(dateWords => {
+    const noteDates = note.words.filter(word => dateWords.has(word));
+    const titleDates = title.words.filter(word => dateWords.has(word));
+    return (
+      noteDates.length > 0 &&
+      titleDates.length > 0 &&
+      !noteDates.some(word => titleDates.includes(word))
+    );
+  });
+}
+
+/** Tells whether `note` shows that it is about something other than `title`. */
+export function hasConflict(note, title) {
+  return (
+    note.isProhibition !== title.isProhibition ||
+    note.words.some(
+      word => SEPARATION_WORDS.has(word) && !title.words.includes(word),
+    ) ||
+    note.phrases.some(phrase => namesOtherSubject(phrase, note, title))
+  );
+}

@@ -1,44 +1,104 @@
-import { parse } from 'chrono-node/en';
-import { find } from 'linkifyjs';
-import { capitalizeFirstLetter } from '../utils/text';
-import { parseListAddition } from './lists/parseListAddition';
+import { collapseWhitespace } from '../utils/text';
+import { findNamedPlaces } from './entities/findNamedPlaces';
+import { hasRescheduleWording } from './intent/rescheduleWording';
+import { hasTaskWording } from './intent/taskWording';
+import { findListItems } from './lists/findListItems';
+import { findMoney } from './money/findMoney';
+import { removeDuplicates } from './removeDuplicates';
+import { scanText } from './scanText';
+import { resolveTimes } from './times/resolveTimes';
 
-/** Extracts reminders, money, entities and list items from one utterance. */
-export function parseUtterance(text, { now, currency }) {
-  const times = parse(text, new Date(now), { forwardDate: true }).map(
-    result => ({ raw: result.text, at: result.date().getTime() }),
+// iOS keeps 64 pending notifications, and one pasted note must not use them all.
+const MAX_TIME_COUNT = 20;
+// Each entity is an action chip on the note.
+const MAX_ENTITY_COUNT = 20;
+
+function createEntities(text, spans) {
+  const entities = spans.map(({ start, end, value }) => {
+    const raw = text.slice(start, end);
+    return { raw, value: value ?? collapseWhitespace(raw) };
+  });
+  return removeDuplicates(entities, entity => entity.value).slice(
+    0,
+    MAX_ENTITY_COUNT,
   );
-  const entry = /^([a-z]+),? \$?(\d{1,6}(?:\.\d\d)?)\.?$/i.exec(text);
-  const items = parseListAddition(text);
+}
+
+function selectDistinctTimes(times) {
+  return removeDuplicates(times, time => time.at).slice(0, MAX_TIME_COUNT);
+}
+
+/** "Today" is no past date, though a to-do needs to hear that its default hour has gone. */
+function isWholeCurrentDay({ isToday, hasClockTime, hasDayPart }) {
+  return isToday && !hasClockTime && !hasDayPart;
+}
+
+/**
+ * Extracts everything that the app acts on from one utterance. Pure and synchronous.
+ *
+ * @param {string} text
+ * @param {object} options
+ * @param {number} options.now The timestamp of capture.
+ * @param {number} options.defaultReminderHour For a date with no time.
+ * @param {string} options.currency The ISO code for an amount that names none.
+ * @param {boolean} [options.isDayFirst] Whether "3/4" is 3 April.
+ * @returns {{
+ *   reminders: {raw: string, dueAt: number, repeat: object|null}[],
+ *   pastTimes: {raw: string, at: number}[],
+ *   isReschedule: boolean,
+ *   isTask: boolean,
+ *   money: {raw: string, amountMinor: number, sign: 1|-1, currency: string, label: string, at: number}[],
+ *   outOfRangeAmounts: {raw: string}[],
+ *   phones: {raw: string, value: string}[],
+ *   links: {raw: string, value: string}[],
+ *   places: {raw: string, value: string}[],
+ *   listItems: string[],
+ * }} Every list is in spoken order, and every `raw` is a substring of `text`.
+ */
+export function parseUtterance(text, options) {
+  const { tokens, maskedTokens, links, phones, addresses, timePhrases } =
+    scanText(text, options);
+  const times = resolveTimes(timePhrases, options);
+  const { entries, outOfRangeAmounts, entryTimes } = findMoney(
+    text,
+    maskedTokens,
+    times,
+    options,
+  );
+  const isTask = hasTaskWording(maskedTokens);
+
+  const otherTimes = times.filter(
+    time => !entryTimes.some(entryTime => entryTime.at === time.at),
+  );
+  const futureTimes = otherTimes.filter(time => time.at > options.now);
+  const pastTimes = otherTimes.filter(
+    time => time.at <= options.now && (isTask || !isWholeCurrentDay(time)),
+  );
+  const places = [...addresses, ...findNamedPlaces(maskedTokens)].sort(
+    (left, right) => left.start - right.start,
+  );
+
   return {
-    reminders: times
-      .filter(({ at }) => at > now)
-      .map(({ raw, at }) => ({ raw, dueAt: at, repeat: null })),
-    pastTimes: times.filter(({ at }) => at <= now),
-    isReschedule: /\b(moved to|instead)\b/i.test(text),
-    isTask: /^(buy|call|need|remind)\b/i.test(text),
-    money: entry
-      ? [
-          {
-            raw: entry[2],
-            amountMinor: Math.round(entry[2] * 100),
-            sign: /salary/i.test(text) ? 1 : -1,
-            currency,
-            label: capitalizeFirstLetter(entry[1]),
-            at: now,
-          },
-        ]
-      : [],
-    outOfRangeAmounts: [],
-    phones: (text.match(/\+?\d(?:[ -]?\d){6,14}/g) ?? []).map(raw => ({
-      raw,
-      value: raw.replace(/[ -]/g, ''),
+    reminders: selectDistinctTimes(futureTimes).map(
+      ({ start, end, at, repeat }) => ({
+        raw: text.slice(start, end),
+        dueAt: at,
+        repeat,
+      }),
+    ),
+    pastTimes: selectDistinctTimes(pastTimes).map(({ start, end, at }) => ({
+      raw: text.slice(start, end),
+      at,
     })),
-    links: find(text, 'url', { defaultProtocol: 'https' }).map(link => ({
-      raw: link.value,
-      value: link.href,
-    })),
-    places: [],
-    listItems: items.length > 1 ? items : [],
+    isReschedule: hasRescheduleWording(tokens, timePhrases),
+    isTask,
+    money: entries,
+    outOfRangeAmounts,
+    phones: createEntities(text, phones),
+    links: createEntities(text, links),
+    places: createEntities(text, places),
+    // Lines of expenses are a ledger, not things to tick off.
+    listItems:
+      entries.length > 0 && !isTask ? [] : findListItems(text, maskedTokens),
   };
 }

@@ -1,9 +1,7 @@
-import { capitalizeFirstLetter } from '../../utils/text';
+import { scanText } from '../scanText';
+import { findListItems } from './findListItems';
 
-const ADDITION = /^(?:add|also|buy|we need) (.+?)(?: to .*list| too)?\.?$/i;
-
-/** Returns the items that `text` adds to an existing checklist. */
+/** Returns the items that `text` adds to an existing checklist: "also lemons" gives `['Lemons']`. */
 export function parseListAddition(text) {
-  const items = ADDITION.exec(text)?.[1].split(/,? and |, /) ?? [];
-  return items.map(capitalizeFirstLetter);
+  return findListItems(text, scanText(text).maskedTokens, { hasList: true });
 }

@@ -1,9 +1,6 @@
-import { parse } from 'chrono-node/en';
+import { scanText } from '../scanText';
 
-/** Returns the `{start, end}` offsets of time wording in `text`. */
+/** Returns the ordered `{start, end}` offsets of the time and repeat wording in `text`, prepositions included. */
 export function findTimeSpans(text) {
-  return parse(text).map(result => ({
-    start: result.index,
-    end: result.index + result.text.length,
-  }));
+  return scanText(text).timePhrases.map(({ start, end }) => ({ start, end }));
 }

@@ -1,0 +1,112 @@
+import {
+  getPrecedingWords,
+  getWord,
+  isContentWord,
+  isNumber,
+} from '../tokens/tokenQueries';
+import { FILLER_WORDS, SUBJECT_PRONOUNS } from '../tokens/vocabulary';
+import { createWordSet } from '../tokens/wordLists';
+import { TASK_VERBS } from './taskWording';
+
+const PAST_VERBS = createWordSet(`
+  was were had did went came woke slept ate drank ran swam rode drove flew met saw spoke
+  felt fell broke took gave sent wrote won paid spent bought sold lent earned received
+  refunded charged arrived happened expired visited talked walked died started ended
+`);
+// Also adjectives or participles, so they count only where a verb must stand.
+const AMBIGUOUS_PAST_VERBS = createWordSet('left lost found fed');
+const REGULAR_PAST_ENDING = /..[^e]ed$/;
+
+// After one of these, the time belongs to something still ahead.
+const FUTURE_CUES = createWordSet(`
+  is are am it's that's i'm we're he's she's they're there's will i'll we'll he'll she'll
+  they'll it'll i'd we'd he'd she'd they'd would can could should must have has need needs
+  gotta gonna going coming remind reminder remember forget due please let's about if
+  starts begins opens closes ends expires leaves arrives comes wants
+  ticket tickets reservation booking invitation deadline
+  booked rebooked scheduled rescheduled postponed moved pushed bumped delayed planned
+  reserved arranged confirmed invited promised agreed decided asked wanted needed
+  expected supposed registered signed
+`);
+const FUTURE_PREPOSITIONS = createWordSet('for to by before');
+const VERB_INTRODUCERS = new Set([
+  ...FILLER_WORDS,
+  '',
+  '.',
+  ',',
+  '-',
+  ':',
+  'but',
+]);
+
+/** Whether `tokens[index]` is a verb in the past tense. */
+export function isPastVerb(tokens, index) {
+  const word = getWord(tokens, index);
+  if (PAST_VERBS.has(word)) {
+    // "get paid on Friday", "to be sent on Monday"
+    return !['be', 'get', 'gets', 'getting'].includes(
+      getWord(tokens, index - 1),
+    );
+  }
+  if (word === 'got') {
+    return ['up', 'home', 'back', 'in', 'there'].includes(
+      getWord(tokens, index + 1),
+    );
+  }
+  if (!REGULAR_PAST_ENDING.test(word) && !AMBIGUOUS_PAST_VERBS.has(word)) {
+    return false;
+  }
+  // "Grilled the salmon" has a verb; "Grilled salmon" may be a plan for dinner.
+  const previousWord = getWord(tokens, index - 1);
+  const next = tokens[index + 1];
+  const modifiesNoun =
+    isContentWord(next) &&
+    !next.isCapitalized &&
+    !isNumber(next) &&
+    !['up', 'out', 'off'].includes(next.word);
+  return (
+    SUBJECT_PRONOUNS.has(previousWord) ||
+    (VERB_INTRODUCERS.has(previousWord) && !modifiesNoun)
+  );
+}
+
+function isFutureCue(tokens, index) {
+  const word = getWord(tokens, index);
+  const previousWord = getWord(tokens, index - 1);
+  return (
+    FUTURE_CUES.has(word) ||
+    (TASK_VERBS.has(word) &&
+      (previousWord === 'to' || VERB_INTRODUCERS.has(previousWord)))
+  );
+}
+
+/**
+ * Whether the time at `tokens[startIndex..endIndex)` dates something that already
+ * happened. The nearest verb before it decides, or else the verb right after it.
+ */
+export function isInPastTense(tokens, startIndex, endIndex) {
+  const precedingWords = getPrecedingWords(tokens, startIndex);
+  if (FUTURE_PREPOSITIONS.has(precedingWords[0])) {
+    return false;
+  }
+  for (let distance = 1; distance <= precedingWords.length; distance++) {
+    if (isFutureCue(tokens, startIndex - distance)) {
+      return false;
+    }
+    if (isPastVerb(tokens, startIndex - distance)) {
+      return true;
+    }
+  }
+  const subjectIndex =
+    getWord(tokens, endIndex) === ',' && precedingWords.length <= 1
+      ? endIndex + 1
+      : endIndex;
+  const hasPronoun = SUBJECT_PRONOUNS.has(getWord(tokens, subjectIndex));
+  const verbIndex = hasPronoun ? subjectIndex + 1 : subjectIndex;
+  // "Friday was moved" is still ahead.
+  return (
+    isPastVerb(tokens, verbIndex) &&
+    !isFutureCue(tokens, verbIndex) &&
+    !isFutureCue(tokens, verbIndex + 1)
+  );
+}

@@ -1,0 +1,45 @@
+import { getPrecedingWords } from '../tokens/tokenQueries';
+import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
+
+const MOVE_VERBS = createWordSet(`
+  move moved moving push pushed pushing change changed switch switched shift shifted
+  bump bumped delay delayed reschedule rescheduled postpone postponed rebooked forward
+`);
+const TARGET_PREPOSITIONS = createWordSet('to until');
+
+const matchReschedulePhrase = createPhraseMatcher([
+  [
+    true,
+    `instead, rescheduled, postponed, rebooked, new time, new date, now at, now on,
+    is now, make that, actually make it, change of plan, change of plans`,
+  ],
+]);
+
+/** Whether a verb such as "moved" precedes `tokens[index]` in its sentence. */
+export function followsMoveVerb(tokens, index) {
+  return getPrecedingWords(tokens, index).some(word => MOVE_VERBS.has(word));
+}
+
+/** Whether `tokens[index]` is the "to" of "moved the meeting to". */
+export function isMovePreposition(tokens, index) {
+  return (
+    TARGET_PREPOSITIONS.has(tokens[index]?.word) &&
+    followsMoveVerb(tokens, index)
+  );
+}
+
+/**
+ * Whether the note replaces an earlier time with one of its `timeSpans`.
+ * "Move the sofa to the garage tomorrow" does not.
+ */
+export function hasRescheduleWording(tokens, timeSpans) {
+  const timeStarts = new Set(timeSpans.map(span => span.start));
+  return (
+    timeSpans.length > 0 &&
+    tokens.some(
+      (token, index) =>
+        matchReschedulePhrase(tokens, index) ||
+        (timeStarts.has(token.start) && isMovePreposition(tokens, index)),
+    )
+  );
+}

@@ -1,0 +1,128 @@
+import { MAX_CHECKLIST_ITEM_LENGTH } from '../../constants/limits';
+import {
+  capitalizeFirstLetter,
+  collapseWhitespace,
+  truncateText,
+} from '../../utils/text';
+import { TASK_VERBS } from '../intent/taskWording';
+import {
+  getSourceText,
+  getWord,
+  includesAnyWord,
+  isContentWord,
+  isNumber,
+  splitTokens,
+  trimTokens,
+} from '../tokens/tokenQueries';
+import { isAlphanumeric } from '../tokens/tokenizeText';
+import {
+  AUXILIARY_VERBS,
+  CONJUNCTIONS,
+  FILLER_WORDS,
+  MASKS,
+  PREPOSITIONS,
+  SUBJECT_PRONOUNS,
+} from '../tokens/vocabulary';
+import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
+
+// "two large cans of chopped tomatoes"; anything longer is a remark.
+const MAX_ITEM_TOKENS = 6;
+
+const ITEM_SEPARATORS = createWordSet(', and plus +');
+const matchCompoundItem = createPhraseMatcher([
+  [
+    true,
+    `mac and cheese, macaroni and cheese, half and half, fish and chips, salt and vinegar,
+    sweet and sour, black and white, cookies and cream, ben and jerry's, m and`,
+  ],
+]);
+const PADDING_WORDS = new Set([
+  ...FILLER_WORDS,
+  ...createWordSet('some more a an the too as like etc thanks'),
+]);
+const CLAUSE_WORDS = new Set([
+  ...SUBJECT_PRONOUNS,
+  ...[...AUXILIARY_VERBS].filter(word => word !== 'can'),
+  ...createWordSet(`
+    me us him them that this there not no what how why never ones remind forget need needs
+    preferably ideally especially whichever whatever
+  `),
+]);
+// These open what is said about the whole list: "for the party", "from Costco".
+const TAIL_OPENERS = new Set(
+  [...PREPOSITIONS, ...CONJUNCTIONS, ...Object.values(MASKS)].filter(
+    word => !['of', 'or', 'and', 'with', 'without'].includes(word),
+  ),
+);
+// Verbs that also open the name of a thing: "paint brushes".
+const NOUN_LIKE_VERBS = createWordSet(
+  'water paint plant book phone mop iron vacuum watch wrap ring file post',
+);
+
+/** Returns `itemText` as a checklist shows it. */
+export function formatItem(itemText) {
+  return truncateText(
+    capitalizeFirstLetter(collapseWhitespace(itemText)),
+    MAX_CHECKLIST_ITEM_LENGTH,
+  );
+}
+
+function trimItem(tokens) {
+  return trimTokens(
+    tokens,
+    token => PADDING_WORDS.has(token.word) || !isAlphanumeric(token),
+  );
+}
+
+/** Splits `tokens` at commas and "and", without the padding around each part. */
+export function splitParts(tokens) {
+  return splitTokens(
+    tokens,
+    (token, index) =>
+      ITEM_SEPARATORS.has(token.word) && !matchCompoundItem(tokens, index - 1),
+  )
+    .map(trimItem)
+    .filter(part => part.length > 0);
+}
+
+function removeTail(part) {
+  const tailIndex = part.findIndex(
+    token => TAIL_OPENERS.has(token.word) && !token.isAttached,
+  );
+  return tailIndex === -1 ? part : trimItem(part.slice(0, tailIndex));
+}
+
+function opensWithVerb(part) {
+  const word = getWord(part, 0);
+  return (
+    TASK_VERBS.has(word) &&
+    !(
+      NOUN_LIKE_VERBS.has(word) &&
+      (part.length === 1 || isContentWord(part[1]))
+    )
+  );
+}
+
+function isThing(part) {
+  // "the salmon one" describes the previous item.
+  const isApposition =
+    part.length > 1 && getWord(part, part.length - 1) === '1';
+  return (
+    part.length <= MAX_ITEM_TOKENS &&
+    part.some(token => isContentWord(token) && !isNumber(token)) &&
+    !isApposition &&
+    !opensWithVerb(part) &&
+    !includesAnyWord(part, CLAUSE_WORDS)
+  );
+}
+
+/** Returns the things that `tokens` enumerate, each as its tokens, up to the first part that is not a thing. */
+export function readThings(tokens) {
+  const parts = splitParts(tokens).map(removeTail);
+  const remarkIndex = parts.findIndex(part => !isThing(part));
+  return remarkIndex === -1 ? parts : parts.slice(0, remarkIndex);
+}
+
+export function formatParts(text, parts) {
+  return parts.map(part => formatItem(getSourceText(text, part)));
+}

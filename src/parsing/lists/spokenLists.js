@@ -1,0 +1,158 @@
+import { isPastVerb } from '../intent/pastTense';
+import {
+  getPrecedingWords,
+  getWord,
+  includesAnyWord,
+  isContentWord,
+  isNumber,
+} from '../tokens/tokenQueries';
+import { FILLER_WORDS, MASKS, PREPOSITIONS } from '../tokens/vocabulary';
+import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
+import { readThings, splitParts } from './splitItems';
+
+// Each reader takes the tokens of a sentence, with times masked, and returns one token array an item.
+
+const matchListVerb = createPhraseMatcher([
+  [
+    'shopping',
+    `buy, order, reorder, restock, pack, stock up on, shop for, we're out of, i'm out of,
+    are out of, ran out of, low on, store for, supermarket for`,
+  ],
+  ['general', 'get, grab, pick up, bring, need, forget'],
+  [
+    'heading',
+    `list :, list is, list -, groceries :, groceries -, shopping :, ingredients :, supplies :, packing :`,
+  ],
+]);
+const ADD_VERBS = createWordSet('add put include stick');
+const LIST_PREPOSITIONS = createWordSet('to on onto in into');
+const LIST_NOUNS = createWordSet('list checklist groceries cart basket');
+const AFTERTHOUGHT_OPENERS = createWordSet('also and plus add');
+// With no verb, a time or a preposition marks a description: "lunch with Sam, Friday, downtown".
+const NON_LIST_WORDS = new Set(
+  [...Object.values(MASKS), ...PREPOSITIONS].filter(word => word !== 'of'),
+);
+const NEGATIONS = createWordSet("don't not no never didn't won't");
+// "get up", "get ready and go"
+const NON_OBJECTS = createWordSet(
+  'up out off back down ready dressed home going rid better started done',
+);
+// "to my weekly grocery shopping list"
+const MAX_LIST_NAME_TOKENS = 5;
+const MIN_BARE_ITEM_COUNT = 3;
+const MAX_BARE_ITEM_TOKENS = 3;
+// A list's verb comes early; the bound keeps repetitive text linear.
+const MAX_VERB_ATTEMPT_COUNT = 4;
+
+/** "add butter to the shopping list" */
+export function readNamedListItems(tokens) {
+  const verbIndex = tokens.findIndex(token => ADD_VERBS.has(token.word));
+  const nounIndex = tokens.findIndex(
+    (token, index) => index > verbIndex + 2 && LIST_NOUNS.has(token.word),
+  );
+  if (verbIndex === -1 || nounIndex === -1 || isNegated(tokens, verbIndex)) {
+    return [];
+  }
+  const prepositionIndex = tokens.findIndex(
+    (token, index) =>
+      index > verbIndex + 1 &&
+      index < nounIndex &&
+      index >= nounIndex - MAX_LIST_NAME_TOKENS &&
+      LIST_PREPOSITIONS.has(token.word),
+  );
+  return prepositionIndex === -1
+    ? []
+    : splitParts(tokens.slice(verbIndex + 1, prepositionIndex)).filter(part =>
+        part.some(isContentWord),
+      );
+}
+
+function isNegated(tokens, verbIndex) {
+  const hasNegation = getPrecedingWords(tokens, verbIndex, 3).some(word =>
+    NEGATIONS.has(word),
+  );
+  const hasForget = getPrecedingWords(tokens, verbIndex + 1, 3).includes(
+    'forget',
+  );
+  // "Don't forget" cancels out.
+  return hasNegation !== hasForget;
+}
+
+function readObjects(tokens, verbIndex) {
+  const verb = matchListVerb(tokens, verbIndex);
+  const startIndex = verbIndex + (verb?.words.length ?? 1);
+  if (
+    isNegated(tokens, verbIndex) ||
+    NON_OBJECTS.has(getWord(tokens, startIndex))
+  ) {
+    return [];
+  }
+  const things = readThings(tokens.slice(startIndex));
+  // "pick up Sam and Ella"
+  const arePeople =
+    verb?.value === 'general' && things.every(thing => thing[0].isCapitalized);
+  return arePeople ? [] : things;
+}
+
+/** Dictation writes "shopping list, milk, eggs" with a comma. */
+function opensList(tokens, index) {
+  return (
+    matchListVerb(tokens, index) !== undefined ||
+    (LIST_NOUNS.has(tokens[index].word) && getWord(tokens, index + 1) === ',')
+  );
+}
+
+/** "buy milk, eggs and bread", "groceries: rice, beans" */
+export function readVerbItems(tokens) {
+  const verbIndexes = tokens
+    .map((_token, index) => index)
+    .filter(index => opensList(tokens, index));
+  return (
+    verbIndexes
+      .slice(0, MAX_VERB_ATTEMPT_COUNT)
+      .map(index => readObjects(tokens, index))
+      .find(things => things.length > 0) ?? []
+  );
+}
+
+/** "milk, eggs, bread", "Costco: rice, beans, oil" */
+export function readBareItems(tokens) {
+  const listTokens = tokens.slice(
+    tokens.findIndex(token => token.word === ':') + 1,
+  );
+  if (
+    !listTokens.some(token => token.word === ',') ||
+    includesAnyWord(listTokens, NON_LIST_WORDS)
+  ) {
+    return [];
+  }
+  const things = readThings(listTokens);
+  const isList =
+    things.length >= MIN_BARE_ITEM_COUNT &&
+    things.length === splitParts(listTokens).length &&
+    // "level 3, row 5, spot 12"
+    things.every(
+      thing =>
+        thing.length <= MAX_BARE_ITEM_TOKENS &&
+        !isNumber(thing[thing.length - 1]) &&
+        !isPastVerb(thing, 0),
+    );
+  return isList ? things : [];
+}
+
+/** "also lemons and feta", "add butter", "coffee too" */
+export function readAfterthoughtItems(tokens) {
+  const startIndex = tokens.findIndex(
+    token =>
+      !FILLER_WORDS.has(token.word) &&
+      !AFTERTHOUGHT_OPENERS.has(token.word) &&
+      token.word !== ',',
+  );
+  const isAfterthought =
+    includesAnyWord(tokens.slice(0, startIndex), AFTERTHOUGHT_OPENERS) ||
+    ['too', 'well'].includes(getWord(tokens, tokens.length - 1));
+  const isStatement = tokens.some((_token, index) => isPastVerb(tokens, index));
+  return startIndex !== -1 && isAfterthought && !isStatement
+    ? readThings(tokens.slice(startIndex))
+    : [];
+}

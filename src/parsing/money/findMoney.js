@@ -1,0 +1,107 @@
+import { MAX_AMOUNT_MINOR, MIN_AMOUNT_MINOR } from '../../constants/limits';
+import { getSourceText, getSpan, splitSentences } from '../tokens/tokenQueries';
+import { isTransaction } from './amountRules';
+import { createLabel } from './createLabel';
+import { findCandidates } from './findCandidates';
+import { getSign } from './getSign';
+
+// More than anyone dictates in one note; it bounds the rows that a paste creates.
+const MAX_AMOUNT_COUNT = 50;
+
+/** A clause holds one plain amount at most, and none beside an amount with a currency. */
+function selectTransactions(clauseCandidates) {
+  const transactions = clauseCandidates.filter(isTransaction);
+  const hasCurrency = clauseCandidates.some(
+    ({ amount }) => amount.unit && !amount.unit.startsWith('pound'),
+  );
+  return hasCurrency
+    ? transactions.filter(({ amount }) => amount.unit)
+    : transactions.slice(0, 1);
+}
+
+function getTimesWithin(tokens, times) {
+  const { start, end } = getSpan(tokens);
+  return times.filter(time => time.start >= start && time.start < end);
+}
+
+function canDateEntry(time, now) {
+  return time.at <= now || (time.isToday && !time.hasClockTime && !time.repeat);
+}
+
+/** With no verb, a time still ahead makes the amount a plan: "rent 1200 on Friday". */
+function isPlanned(candidate, times, now) {
+  if (candidate.cue) {
+    return false;
+  }
+  const { tokens, amount, labelRange } = candidate;
+  const lineTokens = tokens.slice(
+    0,
+    Math.max(labelRange.endIndex, amount.endIndex + 2),
+  );
+  return getTimesWithin(lineTokens, times).some(
+    time => !canDateEntry(time, now),
+  );
+}
+
+/** Returns the last date said up to the end of the amount's clause, or else the first one after it. */
+function findEntryTime({ tokens, amount, labelRange }, times, now) {
+  const clauseEnd =
+    tokens[Math.max(labelRange.endIndex, amount.endIndex) - 1].end;
+  const entryTimes = getTimesWithin(tokens, times).filter(time =>
+    canDateEntry(time, now),
+  );
+  return (
+    entryTimes.filter(time => time.start < clauseEnd).pop() ?? entryTimes[0]
+  );
+}
+
+function getEntryTimestamp(time, now) {
+  return !time || (time.isToday && !time.hasClockTime) ? now : time.at;
+}
+
+function isInRange({ amount }) {
+  return (
+    amount.amountMinor >= MIN_AMOUNT_MINOR &&
+    amount.amountMinor <= MAX_AMOUNT_MINOR
+  );
+}
+
+function getRawAmount(text, { tokens, amount }) {
+  return getSourceText(text, tokens.slice(amount.startIndex, amount.endIndex));
+}
+
+/**
+ * Finds the money paid or received in `tokens`, whose entities and `times` are masked.
+ *
+ * @returns {{entries: object[], outOfRangeAmounts: {raw: string}[], entryTimes: object[]}}
+ *   `entryTimes` are those of `times` that date an entry.
+ */
+export function findMoney(text, tokens, times, { now, currency }) {
+  const transactions = splitSentences(tokens)
+    .flatMap(sentence => findCandidates(sentence, currency))
+    .flatMap(selectTransactions)
+    .slice(0, MAX_AMOUNT_COUNT)
+    .filter(candidate => !isPlanned(candidate, times, now));
+  const validTransactions = transactions.filter(isInRange);
+  const entryTimes = validTransactions.map(candidate =>
+    findEntryTime(candidate, times, now),
+  );
+
+  return {
+    entries: validTransactions.map((candidate, index) => {
+      const sign = getSign(candidate);
+      return {
+        raw: getRawAmount(text, candidate),
+        amountMinor: candidate.amount.amountMinor,
+        sign,
+        currency: candidate.amount.currency,
+        label: createLabel(text, candidate, sign),
+        at: getEntryTimestamp(entryTimes[index], now),
+      };
+    }),
+    outOfRangeAmounts: transactions
+      .filter(candidate => !isInRange(candidate))
+      .map(candidate => ({ raw: getRawAmount(text, candidate) })),
+    entryTimes: entryTimes.filter(Boolean),
+  };
+}

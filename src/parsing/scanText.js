@@ -1,0 +1,26 @@
+import { findAddresses } from './entities/findAddresses';
+import { findLinks } from './entities/findLinks';
+import { findPhones } from './entities/findPhones';
+import { findTimePhrases } from './times/findTimePhrases';
+import { maskSpans } from './tokens/tokenQueries';
+import { tokenizeText } from './tokens/tokenizeText';
+import { MASKS } from './tokens/vocabulary';
+
+/**
+ * Runs the parsers that claim spans of `text`, least ambiguous first. Each one's spans are
+ * masked for the next, so the digits of a link or a phone number never become a time or an amount.
+ *
+ * The spans do not depend on `now`, so a caller that resolves no time can omit it.
+ */
+export function scanText(text, { now = 0, isDayFirst = false } = {}) {
+  const tokens = tokenizeText(text);
+  const links = findLinks(text, tokens);
+  let maskedTokens = maskSpans(tokens, links, MASKS.link);
+  const phones = findPhones(maskedTokens);
+  maskedTokens = maskSpans(maskedTokens, phones, MASKS.phone);
+  const addresses = findAddresses(maskedTokens);
+  maskedTokens = maskSpans(maskedTokens, addresses, MASKS.address);
+  const timePhrases = findTimePhrases(maskedTokens, { now, isDayFirst });
+  maskedTokens = maskSpans(maskedTokens, timePhrases, MASKS.time);
+  return { tokens, maskedTokens, links, phones, addresses, timePhrases };
+}

@@ -1,0 +1,143 @@
+import { isMovePreposition } from '../../intent/rescheduleWording';
+import {
+  getPrecedingWords,
+  getWord,
+  isContentWord,
+  isPluralNoun,
+} from '../../tokens/tokenQueries';
+import { IDENTIFIER_WORDS } from '../../tokens/vocabulary';
+import { isAlphanumeric } from '../../tokens/tokenizeText';
+import { createWordSet } from '../../tokens/wordLists';
+import { isCurrencyName } from '../../money/currencies';
+import { DAY_PARTS, isCalendarWord, MONTHS, WEEKDAYS } from '../calendarWords';
+import { markWeakUnless } from '../timeFields';
+import { CLOCK, endsInQuantity, parseClock } from './clockFormat';
+
+// A number with no am, pm or colon is a time only where its context says so.
+
+const QUANTITY_CUES = createWordSet(`
+  look looked looking priced valued rated capped fixed stuck sold sell selling bake roast
+  increase increased decrease reduce raise cut divide divided multiply
+  won lost beat spent paid cost costs tipped
+`);
+const ALARM_WORDS = createWordSet(`
+  alarm alarms reminder alert notification wake set schedule scheduled rescheduled appointment meeting
+`);
+const LOOSE_PREPOSITIONS = createWordSet('by around before after until');
+const LATER_DAY_WORDS = createWordSet('tomorrow tonight');
+const COMPACT_CLOCK = /^\d{3,4}$/;
+// "530" and "0800" are times; "350" and "1200" are more often temperatures and prices.
+const LIKELY_COMPACT_CLOCK = /^0|(?:15|30|45)$/;
+
+function precedesNoun({ nextToken }) {
+  return isContentWord(nextToken) && !isCalendarWord(nextToken.word);
+}
+
+/** "at 3", "at about 3" */
+function followsAt({ tokens, startIndex, previousWord }) {
+  const isHedged = ['about', 'around', 'like', 'approximately'].includes(
+    previousWord,
+  );
+  return getWord(tokens, startIndex - (isHedged ? 2 : 1)) === 'at';
+}
+
+/** "by 5", "moved to 4" */
+function followsLoosePreposition(context) {
+  const { tokens, startIndex, previousWord } = context;
+  const hasPreposition =
+    LOOSE_PREPOSITIONS.has(previousWord) ||
+    isMovePreposition(tokens, startIndex - 1);
+  // "8 by 10" is a size.
+  const isDimension =
+    previousWord === 'by' &&
+    /^\d+$/.test(getWord(tokens, startIndex - 2)) &&
+    !MONTHS.has(getWord(tokens, startIndex - 3));
+  return hasPreposition && !isDimension && !precedesNoun(context);
+}
+
+/** "alarm for 7", "book it for six thirty"; not "table for 7". */
+function followsAlarmWording(context, clockText) {
+  const { tokens, startIndex, previousWord } = context;
+  return (
+    previousWord === 'for' &&
+    !precedesNoun(context) &&
+    getPrecedingWords(tokens, startIndex, clockText.includes(' ') ? 8 : 3).some(
+      word => ALARM_WORDS.has(word),
+    )
+  );
+}
+
+/** "4 in the afternoon", "8 tonight", "7 tomorrow morning" */
+function precedesDayPart({ tokens, endIndex, previousWord, nextWord }) {
+  const [secondWord, thirdWord] = [
+    getWord(tokens, endIndex + 1),
+    getWord(tokens, endIndex + 2),
+  ];
+  if (
+    (nextWord === 'in' && DAY_PARTS.includes(thirdWord)) ||
+    (nextWord === 'at' && secondWord === 'night')
+  ) {
+    return true;
+  }
+  const namesDay = nextWord === 'tomorrow' || WEEKDAYS.has(nextWord);
+  return (
+    !['for', 'of'].includes(previousWord) &&
+    (nextWord === 'tonight' || (namesDay && DAY_PARTS.includes(secondWord)))
+  );
+}
+
+/** "dentist tomorrow 3", "Friday six thirty"; "Monday 12.50" is more likely a price. */
+function followsDay(context, clockText) {
+  const { tokens, startIndex, previousWord } = context;
+  const isAfterDay =
+    LATER_DAY_WORDS.has(previousWord) ||
+    WEEKDAYS.has(previousWord) ||
+    (DAY_PARTS.includes(previousWord) &&
+      !['this', 'last'].includes(getWord(tokens, startIndex - 2)));
+  const isPriceLike =
+    clockText.includes('.') && !/\.(?:00|15|30|45)$/.test(clockText);
+  return isAfterDay && !isPriceLike && !precedesNoun(context);
+}
+
+function isOtherNumber(context, clockText) {
+  const { tokens, startIndex, endIndex, previousWord, nextToken, nextWord } =
+    context;
+  const continuesInDigits =
+    /^\d+$/.test(nextWord) && !MONTHS.has(getWord(tokens, endIndex + 1));
+  return (
+    endsInQuantity(context) ||
+    continuesInDigits ||
+    (isAlphanumeric(nextToken) && nextToken.isAttached) ||
+    (COMPACT_CLOCK.test(clockText) && !LIKELY_COMPACT_CLOCK.test(clockText)) ||
+    isCurrencyName(previousWord) ||
+    IDENTIFIER_WORDS.has(previousWord) ||
+    QUANTITY_CUES.has(previousWord) ||
+    QUANTITY_CUES.has(getWord(tokens, startIndex - 2))
+  );
+}
+
+const HOUR_CONTEXTS = [
+  followsAt,
+  followsLoosePreposition,
+  followsAlarmWording,
+  precedesDayPart,
+  followsDay,
+];
+
+function readBareHour([clockText], context) {
+  const hasHourContext = HOUR_CONTEXTS.some(matchesContext =>
+    matchesContext(context, clockText),
+  );
+  const isSpokenClock =
+    context.tokens[context.startIndex].isSpelled && clockText.includes(' ');
+  if (!(hasHourContext || isSpokenClock) || isOtherNumber(context, clockText)) {
+    return null;
+  }
+  // "at 3 apartments" is a count, but "Friday at 7 drinks with Sam" is a time.
+  const isCertain = hasHourContext && !isPluralNoun(context.nextToken);
+  return markWeakUnless(isCertain, parseClock(clockText));
+}
+
+export const BARE_HOUR_RULES = [
+  { pattern: `${CLOCK}(?: ish)?`, read: readBareHour },
+];

@@ -1,0 +1,17 @@
+import { defineTable } from '../defineTable';
+
+const draftTable = defineTable('drafts', {
+  columns: ['id', 'noteId', 'source', 'text', 'isLocalOnly', 'updatedAt'],
+});
+
+export const draftRepository = {
+  ...draftTable.operations,
+
+  listBySource: (connection, source) =>
+    draftTable.select(connection, 'WHERE source = ? ORDER BY updatedAt', [
+      source,
+    ]),
+
+  deleteByNote: (transaction, noteId) =>
+    transaction.execute('DELETE FROM drafts WHERE noteId = ?', [noteId]),
+};

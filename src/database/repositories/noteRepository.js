@@ -1,0 +1,67 @@
+import { defineTable } from '../defineTable';
+
+/**
+ * @typedef {object} Note
+ * @property {string} id
+ * @property {string} notebookId
+ * @property {string} title
+ * @property {string} summary
+ * @property {'note'|'todo'|'money'|'log'} kind
+ * @property {boolean} isDone
+ * @property {'pending'|'done'|'skipped'|'failed'} aiStatus
+ * @property {number} aiAttemptCount Failed attempts, not counting those made offline.
+ * @property {?string} aiFailureCode A key of `ORGANIZER_FAILURE_MESSAGES`.
+ * @property {boolean} isUserEdited The user changed something, so it is never merged automatically.
+ * @property {boolean} isTextEdited The user wrote the title or summary, so no organizer replaces them.
+ * @property {?number} movedAt When the user chose its notebook.
+ * @property {number} lastCapturedAt Time of its newest utterance, which orders lists.
+ */
+
+export const noteTable = defineTable('notes', {
+  columns: [
+    'id',
+    'notebookId',
+    'title',
+    'summary',
+    'kind',
+    'isDone',
+    'aiStatus',
+    'aiAttemptCount',
+    'aiFailureCode',
+    'isUserEdited',
+    'isTextEdited',
+    'movedAt',
+    'lastCapturedAt',
+    'createdAt',
+    'updatedAt',
+  ],
+});
+
+/** SQL condition on `notes`: the note holds an utterance that no server may receive. */
+export const IS_LOCAL_ONLY_NOTE = `EXISTS (
+  SELECT 1 FROM utterances WHERE utterances.noteId = notes.id AND utterances.isLocalOnly = 1
+)`;
+
+export const noteRepository = {
+  ...noteTable.operations,
+
+  /** Finds the note with `noteId` or, after a merge, the note that it went into. */
+  async findFollowingMerge(connection, noteId) {
+    const [note] = await noteTable.select(
+      connection,
+      `WHERE id = COALESCE(
+         (SELECT id FROM notes WHERE id = ?),
+         (SELECT noteId FROM utterances WHERE mergedFromNoteId = ?)
+       )`,
+      [noteId, noteId],
+    );
+    return note ?? null;
+  },
+
+  async countAll(connection) {
+    const [{ noteCount }] = await connection.execute(
+      'SELECT COUNT(*) AS noteCount FROM notes',
+    );
+    return noteCount;
+  },
+};

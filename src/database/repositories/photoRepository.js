@@ -1,0 +1,29 @@
+import { defineNoteChildTable } from '../defineNoteChildTable';
+
+/**
+ * `filePath` is relative to app storage. A merge sets `utteranceId`, so that
+ * undoing it returns the photo with that utterance.
+ */
+export const photoTable = defineNoteChildTable('photos', {
+  columns: [
+    'id',
+    'noteId',
+    'utteranceId',
+    'filePath',
+    'width',
+    'height',
+    'addedAt',
+  ],
+  timestampColumn: 'addedAt',
+});
+
+export const photoRepository = {
+  ...photoTable.operations,
+
+  /** Ties the note's photos that have no utterance to `utterance`. */
+  attachToUtterance: (transaction, utterance) =>
+    transaction.execute(
+      'UPDATE photos SET utteranceId = ? WHERE noteId = ? AND utteranceId IS NULL',
+      [utterance.id, utterance.noteId],
+    ),
+};

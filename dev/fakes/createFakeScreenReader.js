@@ -1,0 +1,16 @@
+import { createEmitter } from '../../src/utils/createEmitter';
+
+export function createFakeScreenReader({ deviceLog }) {
+  const changes = createEmitter();
+  let isEnabled = false;
+
+  return {
+    isEnabled: async () => isEnabled,
+    announce: message => deviceLog.record('announce', message),
+    onChange: changes.subscribe,
+    setEnabled(value) {
+      isEnabled = value;
+      changes.emit(value);
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { AccessibilityInfo } from 'react-native';
+
+export const screenReader = {
+  isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+  announce: message => AccessibilityInfo.announceForAccessibility(message),
+
+  /** Calls `listener(isEnabled)` on each change. Returns the function that unsubscribes. */
+  onChange(listener) {
+    const subscription = AccessibilityInfo.addEventListener(
+      'screenReaderChanged',
+      listener,
+    );
+    return () => subscription.remove();
+  },
+};

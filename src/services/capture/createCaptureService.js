@@ -1,0 +1,78 @@
+import { draftRepository } from '../../database/repositories/draftRepository';
+import { sanitizeText } from '../../utils/text';
+import { loadFiling } from './loadFiling';
+import { saveUtterance } from './saveUtterance';
+
+/** Saves what the user says or types, and keeps it as a draft until then. */
+export function createCaptureService(dependencies) {
+  const { database, clock, settings, organizing } = dependencies;
+
+  /**
+   * Resolves once the text is committed; organizing follows in the background.
+   *
+   * @param {object} capture
+   * @param {string} capture.text
+   * @param {'voice'|'keyboard'} capture.source
+   * @param {string} [capture.noteId] Adds the text to this note.
+   * @param {string} [capture.draftId] Deletes this draft in the same transaction.
+   * @returns {Promise<{noteId: string, utteranceId: string}>}
+   */
+  async function captureNote(capture) {
+    const saved = await saveUtterance(dependencies, {
+      capturedAt: clock.now(),
+      isLocalOnly: !settings.get().aiEnabled,
+      ...capture,
+    });
+    organizing.processQueue();
+    return saved;
+  }
+
+  /** Replaces the draft `id`. Empty text deletes it. */
+  function saveDraft({ id, source, noteId, text: input }) {
+    const text = sanitizeText(input);
+    const draft = {
+      id,
+      source,
+      noteId,
+      text,
+      isLocalOnly: !settings.get().aiEnabled,
+      updatedAt: clock.now(),
+    };
+    return database.runInTransaction(
+      async transaction => {
+        await draftRepository.deleteById(transaction, id);
+        if (text !== '') {
+          await draftRepository.insert(transaction, draft);
+        }
+      },
+      { isSilent: true },
+    );
+  }
+
+  async function getDraftText(id) {
+    const draft = await database.read(connection =>
+      draftRepository.findById(connection, id),
+    );
+    return draft?.text ?? '';
+  }
+
+  /** Saves the recordings that a crash interrupted. Call it at launch, before any recording starts. */
+  async function recoverVoiceDrafts() {
+    const drafts = await database.read(connection =>
+      draftRepository.listBySource(connection, 'voice'),
+    );
+    for (const { id, updatedAt, ...draft } of drafts) {
+      await captureNote({ ...draft, draftId: id, capturedAt: updatedAt });
+    }
+  }
+
+  return {
+    captureNote,
+    saveDraft,
+    deleteDraft: id => saveDraft({ id, text: '' }),
+    getDraftText,
+    recoverVoiceDrafts,
+    getFiling: utteranceId =>
+      database.read(connection => loadFiling(connection, utteranceId)),
+  };
+}

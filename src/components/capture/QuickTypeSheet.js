@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { MAX_TYPED_TEXT_LENGTH } from '../../constants/limits';
+import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { countCharacters } from '../../utils/text';
+import { AppTextInput } from '../common/AppTextInput';
+import { Button } from '../common/Button';
+import { CharacterCounter } from '../common/CharacterCounter';
+import { ErrorText } from '../common/ErrorText';
+import { Sheet } from '../common/Sheet';
+import { useTypedDraft } from './useTypedDraft';
+
+/**
+ * Captures typed text as a new note, or as a further sentence of the note `noteId`.
+ *
+ * @param {{noteId?: string, onCaptured: (saved: {noteId: string, utteranceId: string}) => void,
+ *   onClose: () => void}} props
+ */
+export function QuickTypeSheet({ noteId, onCaptured, onClose }) {
+  const { capture } = useServices();
+  const { draftId, text, changeText } = useTypedDraft(noteId);
+  const canSave =
+    text.trim() !== '' && countCharacters(text) <= MAX_TYPED_TEXT_LENGTH;
+
+  const save = useAction(
+    async () => {
+      const saved = await capture.captureNote({
+        text,
+        source: 'keyboard',
+        noteId,
+        draftId,
+      });
+      onClose();
+      onCaptured(saved);
+    },
+    {
+      failureMessage: 'Your note couldn’t be saved. Try again.',
+      isInline: true,
+    },
+  );
+
+  const footer = (
+    <>
+      <ErrorText message={save.errorMessage} style={styles.inset} />
+      <View style={[styles.footerRow, styles.inset]}>
+        <CharacterCounter text={text} limit={MAX_TYPED_TEXT_LENGTH} />
+        <Button
+          label="Save"
+          icon={Check}
+          size="small"
+          isDisabled={!canSave}
+          onPress={save.run}
+          style={styles.save}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={noteId ? 'Add to this' : 'New'}
+      accent="note"
+      footer={footer}
+      onClose={onClose}
+    >
+      <AppTextInput
+        accessibilityLabel="Note text"
+        placeholder="What’s on your mind?"
+        autoFocus
+        multiline
+        value={text}
+        onChangeText={changeText}
+        style={[styles.input, styles.inset]}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingLeft: 4 },
+  input: { height: 132 },
+  footerRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  save: { paddingHorizontal: 20 },
+});

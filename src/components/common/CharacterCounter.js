@@ -1,0 +1,18 @@
+import { useFormatter } from '../../hooks/useFormatter';
+import { countCharacters } from '../../utils/text';
+import { AppText } from './AppText';
+
+/** "79 / 4,000", in red past the limit. */
+export function CharacterCounter({ text, limit }) {
+  const { formatNumber } = useFormatter();
+  const length = countCharacters(text);
+  return (
+    <AppText
+      variant="caption"
+      color={length > limit ? 'danger' : 'textSecondary'}
+      isTabular
+    >
+      {`${formatNumber(length)} / ${formatNumber(limit)}`}
+    </AppText>
+  );
+}

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import { useStyles } from '../../hooks/useStyles';
+import { radii } from '../../theme/layout';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+/**
+ * Fills the space of missing content and says what to do next.
+ *
+ * @param {{icon: object, title: string, message: string, action?: object}} props `action` holds `Button` props.
+ */
+export function EmptyState({ icon, title, message, action }) {
+  const styles = useStyles(buildStyles);
+  return (
+    <View style={styles.container}>
+      <View style={styles.ring}>
+        <View style={styles.circle}>
+          <Icon icon={icon} color="primary" size={38} />
+        </View>
+      </View>
+      <AppText variant="title2" align="center" role="heading">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button variant="tinted" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const buildStyles = ({ colors, shadows }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 32,
+  },
+  ring: {
+    padding: 18,
+    marginBottom: 24,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.primaryTint,
+  },
+  circle: {
+    padding: 19,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  message: { marginTop: 8, maxWidth: 290 },
+  action: { marginTop: 24, paddingHorizontal: 24 },
+});

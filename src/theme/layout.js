@@ -1,0 +1,16 @@
+export const SCREEN_MARGIN = 16;
+export const HEADING_MARGIN = 20;
+export const CARD_GAP = 12;
+export const MIN_TOUCH_SIZE = 44;
+export const DISABLED_OPACITY = 0.3;
+
+export const radii = {
+  chip: 8,
+  badge: 12,
+  smallButton: 14,
+  control: 16,
+  tile: 18,
+  card: 20,
+  sheet: 28,
+  capsule: 999,
+};

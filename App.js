@@ -1,0 +1,37 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components/common/Toast';
+import { AppearanceProvider } from './src/context/AppearanceContext';
+import { NowProvider } from './src/context/NowContext';
+import { ServicesProvider } from './src/context/ServicesContext';
+import { AppNavigation } from './src/navigation/AppNavigation';
+import { CrashScreen } from './src/screens/Startup/CrashScreen';
+import { StartupGate } from './src/screens/Startup/StartupGate';
+
+export function App({ services }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesProvider services={services}>
+            <AppearanceProvider>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={services.errors.logError}
+              >
+                <StartupGate>
+                  <NowProvider>
+                    <AppNavigation />
+                  </NowProvider>
+                </StartupGate>
+              </ErrorBoundary>
+              <ToastHost />
+            </AppearanceProvider>
+          </ServicesProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

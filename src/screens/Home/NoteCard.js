@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { buildCardStyle } from '../../components/common/Card';
+import { IconLabel } from '../../components/common/IconLabel';
+import { Touchable } from '../../components/common/Touchable';
+import { MergeCount } from '../../components/note/MergeCount';
+import { PhotoImage } from '../../components/note/PhotoImage';
+import { ReminderLabel } from '../../components/note/ReminderLabel';
+import { NotebookChip } from '../../components/notebook/NotebookChip';
+import { useNow } from '../../context/NowContext';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useStyles } from '../../hooks/useStyles';
+import { radii } from '../../theme/layout';
+import { sumByCurrency } from '../../utils/sumByCurrency';
+import { ChecklistPreview } from './ChecklistPreview';
+import { getNoteStatus } from './getNoteStatus';
+
+/** A longer amount does not fit half a small screen at the large size. */
+const MAX_LARGE_AMOUNT_LENGTH = 9;
+
+export function NoteCard({ note, isHighlighted }) {
+  const styles = useStyles(buildStyles);
+  const navigation = useNavigation();
+  const now = useNow();
+  const { formatSignedMoney, formatDayAndTime } = useFormatter();
+  const status = getNoteStatus(note);
+  const totals = sumByCurrency(note.moneyEntries).map(
+    ({ totalMinor, currency }) => ({
+      text: formatSignedMoney(totalMinor, currency),
+      color: totalMinor > 0 ? 'success' : 'textPrimary',
+    }),
+  );
+  const hasChecklist = note.checklistItems.length > 0;
+  const labelParts = [
+    note.title,
+    note.summary,
+    ...totals.map(total => total.text),
+    note.nextReminderAt &&
+      `Reminder ${formatDayAndTime(note.nextReminderAt, now)}`,
+    status?.label,
+    note.notebook.name,
+  ];
+
+  return (
+    <Touchable
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('NoteDetail', { noteId: note.id })}
+      style={[styles.card, isHighlighted && styles.highlighted]}
+    >
+      {note.photoPath && (
+        <PhotoImage filePath={note.photoPath} style={styles.photo} />
+      )}
+      <View style={styles.body}>
+        <AppText
+          variant="cardTitle"
+          color={note.isDone ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={2}
+          style={note.isDone && styles.doneTitle}
+        >
+          {note.title}
+        </AppText>
+        {totals.map(({ text, color }) => (
+          <AppText
+            key={text}
+            variant={
+              text.length > MAX_LARGE_AMOUNT_LENGTH ? 'cardTitle' : 'title2'
+            }
+            color={color}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {text}
+          </AppText>
+        ))}
+        {hasChecklist && <ChecklistPreview items={note.checklistItems} />}
+        {!hasChecklist && note.summary !== '' && (
+          <AppText variant="footnote" color="textSecondary" numberOfLines={3}>
+            {note.summary}
+          </AppText>
+        )}
+        {note.nextReminderAt !== null && (
+          <ReminderLabel dueAt={note.nextReminderAt} />
+        )}
+        {status && <IconLabel {...status} />}
+        <View style={styles.footer}>
+          <NotebookChip notebook={note.notebook} />
+          <MergeCount utteranceCount={note.utteranceCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const buildStyles = theme => ({
+  card: { ...buildCardStyle(theme), borderRadius: radii.tile },
+  highlighted: {
+    borderColor: theme.colors.accent,
+    boxShadow: `0px 0px 0px 1px ${theme.colors.accent}`,
+  },
+  photo: { height: 96 },
+  body: { gap: 5, padding: 12 },
+  doneTitle: { textDecorationLine: 'line-through' },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+    marginTop: 6,
+  },
+});

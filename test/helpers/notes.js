@@ -1,0 +1,18 @@
+/** Types `text`, waits for the organizer, and resolves with the detail of the note that holds it. */
+export async function captureAndOrganize(services, text) {
+  const { noteId } = await services.capture.captureNote({
+    text,
+    source: 'keyboard',
+  });
+  await services.organizing.processQueue();
+  return services.notes.getNote(noteId);
+}
+
+/** Creates one note from the first of `texts`, adds the others to it, and resolves with its detail. */
+export async function createNote(services, [firstText, ...otherTexts]) {
+  const { id: noteId } = await captureAndOrganize(services, firstText);
+  for (const text of otherTexts) {
+    await services.capture.captureNote({ text, source: 'keyboard', noteId });
+  }
+  return services.notes.getNote(noteId);
+}

@@ -1,0 +1,22 @@
+import { get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import { createFakeAdapters } from '../fakes/createFakeAdapters';
+
+/** Creates the fake phone on storage that IndexedDB keeps across reloads. */
+export async function loadPreviewAdapters() {
+  const { Database } = await initSqlJs({
+    locateFile: fileName => `/sql.js/${fileName}`,
+  });
+  const storage = {
+    database: new Database(await get('database')),
+    items: (await get('items')) ?? new Map(),
+    files: (await get('files')) ?? new Map(),
+    onChange: part =>
+      set(
+        part,
+        part === 'database' ? adapters.sqlite.exportFile() : storage[part],
+      ),
+  };
+  const adapters = createFakeAdapters({ storage });
+  return { ...adapters, logger: { logError: error => console.error(error) } };
+}

@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <title>Saykeep</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/preview.css" />
+  </head>
+  <body>
+    <div id="phone"></div>
+    <aside id="panel" aria-label="Simulated phone"></aside>
+    <script src="/dev/previewEntry.bundle?platform=web"></script>
+  </body>
+</html>

@@ -10,7 +10,7 @@ function getCaptureTime(now, daysAgo, time) {
   );
 }
 
-async function loadSampleNote({ capture, organizing, notes, clock }, sample) {
+async function captureSentences({ capture, organizing, notes, clock }, sample) {
   let noteId;
   for (const [daysAgo, time, text] of sample.sentences) {
     const capturedAt = getCaptureTime(clock.now(), daysAgo, time);
@@ -22,7 +22,11 @@ async function loadSampleNote({ capture, organizing, notes, clock }, sample) {
     }));
     await organizing.processQueue();
   }
-  const note = await notes.getNote(noteId);
+  return notes.getNote(noteId);
+}
+
+async function applyUserChanges({ notes, checklists, photos }, note, sample) {
+  const { checkedItems = [], photoCount = 0 } = sample;
   if (sample.title) {
     await notes.updateHeading(note.id, {
       title: sample.title,
@@ -32,11 +36,20 @@ async function loadSampleNote({ capture, organizing, notes, clock }, sample) {
   if (sample.notebookId && sample.notebookId !== note.notebookId) {
     await notes.moveNote(note.id, sample.notebookId);
   }
+  for (const item of note.checklistItems) {
+    if (checkedItems.includes(item.text)) {
+      await checklists.setItemChecked(item.id, true);
+    }
+  }
+  for (let index = 0; index < photoCount; index += 1) {
+    await photos.addPhotos(note.id, 'camera');
+  }
 }
 
 /** Captures the sample notes through the real services, dated back from now. */
 export async function loadSampleNotes(services) {
   for (const sample of SAMPLE_NOTES) {
-    await loadSampleNote(services, sample);
+    const note = await captureSentences(services, sample);
+    await applyUserChanges(services, note, sample);
   }
 }

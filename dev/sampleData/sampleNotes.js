@@ -1,7 +1,8 @@
 /**
  * Notes for the preview and screenshots. A sentence is `[daysAgo, 'HH:mm', text]`.
  * Reminders, amounts and lists come from the real parser; `title`, `summary` and
- * `notebookId` replace the organizer's where they are given.
+ * `notebookId` replace the organizer's where they are given. `checkedItems` and
+ * `photoCount` are applied as the user's later changes.
  */
 export const SAMPLE_NOTES = [
   { sentences: [[9, '09:05', 'Salary 2400']] },
@@ -171,6 +172,7 @@ export const SAMPLE_NOTES = [
     notebookId: 'shopping',
     title: 'Weekend groceries',
     summary: 'Six things for Sunday brunch.',
+    checkedItems: ['Eggs', 'Coffee beans'],
     sentences: [
       [
         1,
@@ -184,6 +186,7 @@ export const SAMPLE_NOTES = [
     notebookId: 'pets',
     title: 'Vet visit for Miso',
     summary: 'Dr. Okafor will check her watery left eye.',
+    photoCount: 2,
     sentences: [
       [
         2,

@@ -20,6 +20,11 @@ export const photoTable = defineNoteChildTable('photos', {
 export const photoRepository = {
   ...photoTable.operations,
 
+  async listFilePaths(connection) {
+    const rows = await connection.execute('SELECT filePath FROM photos');
+    return rows.map(row => row.filePath);
+  },
+
   /** Ties the note's photos that have no utterance to `utterance`. */
   attachToUtterance: (transaction, utterance) =>
     transaction.execute(

@@ -1,0 +1,67 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useStyles } from '../../hooks/useStyles';
+import { radii } from '../../theme/layout';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { NotebookBadge } from './NotebookBadge';
+
+/** One notebook in the Move sheet's grid. */
+export function MoveTarget({ notebook, isSelected, onPress }) {
+  const styles = useStyles(buildStyles);
+  const isLargeText = useIsLargeText();
+  return (
+    <Touchable
+      role="radio"
+      accessibilityLabel={notebook.name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        isLargeText && styles.wideCell,
+        isSelected && styles.selectedCell,
+      ]}
+    >
+      <NotebookBadge notebook={notebook} />
+      <AppText
+        variant="caption"
+        color={isSelected ? 'primary' : 'textPrimary'}
+        align="center"
+        numberOfLines={2}
+      >
+        {notebook.name}
+      </AppText>
+      {isSelected && (
+        <View style={styles.checkMark}>
+          <Icon icon={Check} color="onPrimary" size={11} strokeWidth={3} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const buildStyles = ({ colors }) => ({
+  cell: {
+    width: '25%',
+    minHeight: 78,
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: 8,
+    paddingBottom: 6,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radii.control,
+  },
+  wideCell: { width: '50%' },
+  selectedCell: { borderColor: colors.accent },
+  checkMark: {
+    position: 'absolute',
+    top: 4,
+    right: 4,
+    padding: 2.5,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.primary,
+  },
+});

@@ -10,7 +10,7 @@ import { MASKS } from './tokens/vocabulary';
  * Runs the parsers that claim spans of `text`, least ambiguous first. Each one's spans are
  * masked for the next, so the digits of a link or a phone number never become a time or an amount.
  *
- * The spans do not depend on `now`, so a caller that resolves no time can omit it.
+ * Which words are claimed does not depend on `now`, so a caller that resolves no time can omit it.
  */
 export function scanText(text, { now = 0, isDayFirst = false } = {}) {
   const tokens = tokenizeText(text);

@@ -23,7 +23,8 @@ function getDigits(tokens, index) {
     return /^\d$/.test(digit) ? digit.repeat(REPEAT_COUNTS.get(word) - 1) : '';
   }
   if (ZERO_WORDS.has(word)) {
-    return '0';
+    // Before a whole written number, "oh" is an exclamation.
+    return /\d-\d{3}/.test(getWord(tokens, index + 1)) ? '' : '0';
   }
   return DIGIT_GROUPS.test(word) ? word.replace(/\D/g, '') : '';
 }
@@ -60,14 +61,14 @@ function readRun(tokens, startIndex) {
   return run;
 }
 
-/** Dictation puts commas between the groups of one number: "312, 555, 0171". */
+/** Dictation puts commas between the groups of one number: "646, 555, 0109". */
 function continuesAfterComma(tokens, previousRun, run) {
   return (
     previousRun?.endIndex === run.startIndex - 1 &&
     getWord(tokens, previousRun.endIndex) === ',' &&
     previousRun.lastPartLength < MIN_PHONE_DIGITS &&
     (run.digits.length < MIN_PHONE_DIGITS ||
-      // An area code: "312, 555-0171".
+      // An area code: "area code 646, 555-0109".
       (previousRun.digits.length === 3 &&
         run.digits.length === MIN_PHONE_DIGITS &&
         getWord(tokens, previousRun.startIndex - 1) === 'code'))

@@ -12,13 +12,14 @@ import { findDigitRuns, MAX_PHONE_DIGITS, MIN_PHONE_DIGITS } from './digitRuns';
 
 const PHONE_CUES = createWordSet(`
   phone telephone tel ph cell cellphone mobile mob landline fax hotline helpline whatsapp
-  call called calling callback ring dial text sms reach contact area
+  call called calling callback ring dial text sms reach contact area my his their
 `);
 const OTHER_NUMBER_CUES = createWordSet(`
   order tracking confirmation reference ref account acct routing iban card policy claim
   case invoice receipt ticket booking reservation serial model part sku isbn barcode imei
   vin id passport license licence member membership customer employee patient student
   prescription rx ssn security pin password passcode code meter reading odometer ip version
+  flyer loyalty rewards registration
   transaction lottery lotto population revenue salary balance paid spent cost sold won
 `);
 // Words that may stand between a cue and its number: "order number is 1234567".
@@ -38,6 +39,7 @@ const UNLIKELY_PHONE_FORMATS = Object.values({
   years: /^(?:19|20)\d\d(?:\D+(?:19|20)\d\d)+$/,
   roundNumbers: /^[1-9]\d*[05]0(?:\D+\d*[05]0)+$/,
   clockRange: /^[0-2]?\d[03]0-[0-2]\d[03]0$/,
+  compactDate: /^20\d\d[01]\d[0-3]\d$/,
   roundNumber: /^[1-9]\d*000$/,
   decimal: /^(?!\d{3}\.\d{4}$)\d+\.\d+$/,
   dottedThousands: /^\d{1,2}(?:\.\d{3})+$/,
@@ -47,6 +49,7 @@ const UNLIKELY_PHONE_FORMATS = Object.values({
   commaList: /^(?!(?:\d{3} , ){1,2}\d{4}$)[1-9].* , /,
 });
 
+/** Returns the word that says what kind of number starts at `startIndex`. */
 function findCue(tokens, startIndex) {
   const words = getPrecedingWords(tokens, startIndex);
   // The period of "Order no. 1234567" ends no sentence.
@@ -57,7 +60,16 @@ function findCue(tokens, startIndex) {
   if (['at', 'on'].includes(words[0]) || words[1] === 'area') {
     return words.find(word => PHONE_CUES.has(word));
   }
-  return words.find(word => !CUE_LINKS.has(word));
+  // "the confirmation number for the hotel is"
+  const subjectIndex =
+    words[0] === 'is'
+      ? words.findIndex(word => ['number', 'code', ',', 'and'].includes(word))
+      : -1;
+  const namesNumber =
+    words[subjectIndex] === 'number' || words[subjectIndex] === 'code';
+  return words
+    .slice(namesNumber ? subjectIndex : 0)
+    .find(word => !CUE_LINKS.has(word));
 }
 
 function isQuantity(tokens, { startIndex, endIndex }) {
@@ -98,27 +110,26 @@ function getPhoneTokens(tokens, { startIndex, endIndex }) {
 }
 
 function isPhone(tokens, run) {
-  const { phoneTokens, hasPlus } = getPhoneTokens(tokens, run);
-  const written = joinWords(phoneTokens);
-  if (
-    isQuantity(tokens, run) ||
-    isPartOfCode(tokens, run) ||
-    OTHER_NUMBER_FORMATS.some(format => format.test(written))
-  ) {
+  if (isQuantity(tokens, run) || isPartOfCode(tokens, run)) {
     return false;
   }
-  const cue = findCue(tokens, run.endIndex - phoneTokens.length);
+  const { phoneTokens, hasPlus } = getPhoneTokens(tokens, run);
+  const startIndex = run.endIndex - phoneTokens.length;
+  const cue = findCue(tokens, startIndex);
+  const previousWord = getWord(tokens, startIndex - 1);
+  const written = joinWords(phoneTokens);
+  const hasOtherFormat = OTHER_NUMBER_FORMATS.some(format =>
+    format.test(written),
+  );
   if (hasPlus || PHONE_CUES.has(cue)) {
-    return true;
+    // "Call Sam on 03-04-2027" holds a date, and "my phone number is" never does.
+    return !hasOtherFormat || previousWord === 'is' || previousWord === ':';
   }
-  if (
-    OTHER_NUMBER_CUES.has(cue) ||
-    getWord(tokens, run.startIndex - 1) === '#'
-  ) {
+  if (hasOtherFormat || OTHER_NUMBER_CUES.has(cue) || previousWord === '#') {
     return false;
   }
   return (
-    phoneTokens.some(token => token.isSpelled) ||
+    phoneTokens.filter(token => token.isSpelled).length > 2 ||
     !UNLIKELY_PHONE_FORMATS.some(format => format.test(written))
   );
 }

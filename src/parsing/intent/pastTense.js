@@ -4,7 +4,11 @@ import {
   isContentWord,
   isNumber,
 } from '../tokens/tokenQueries';
-import { FILLER_WORDS, SUBJECT_PRONOUNS } from '../tokens/vocabulary';
+import {
+  FILLER_WORDS,
+  PREPOSITIONS,
+  SUBJECT_PRONOUNS,
+} from '../tokens/vocabulary';
 import { createWordSet } from '../tokens/wordLists';
 import { TASK_VERBS } from './taskWording';
 
@@ -26,9 +30,14 @@ const FUTURE_CUES = createWordSet(`
   ticket tickets reservation booking invitation deadline
   booked rebooked scheduled rescheduled postponed moved pushed bumped delayed planned
   reserved arranged confirmed invited promised agreed decided asked wanted needed
-  expected supposed registered signed
+  told expected supposed registered signed
 `);
 const FUTURE_PREPOSITIONS = createWordSet('for to by before');
+// What an earlier day left behind: "notes from Monday".
+const RESULT_NOUNS = createWordSet(`
+  notes minutes items takeaways feedback results photos pictures receipt receipts leftovers
+  email message voicemail
+`);
 const VERB_INTRODUCERS = new Set([
   ...FILLER_WORDS,
   '',
@@ -63,7 +72,7 @@ export function isPastVerb(tokens, index) {
     isContentWord(next) &&
     !next.isCapitalized &&
     !isNumber(next) &&
-    !['up', 'out', 'off'].includes(next.word);
+    !['up', 'out', 'off', 'work', 'home'].includes(next.word);
   return (
     SUBJECT_PRONOUNS.has(previousWord) ||
     (VERB_INTRODUCERS.has(previousWord) && !modifiesNoun)
@@ -80,6 +89,31 @@ function isFutureCue(tokens, index) {
   );
 }
 
+/** The comma of "dropped the car off, ready at 4", but not of a list or before an amount. */
+function opensVerblessClause(tokens, commaIndex, timeIndex) {
+  if (getWord(tokens, commaIndex) !== ',') {
+    return false;
+  }
+  const clause = tokens.slice(commaIndex + 1, timeIndex);
+  return (
+    clause.some(isContentWord) &&
+    !PREPOSITIONS.has(clause[0].word) &&
+    !clause.some(token => token.word === 'and' || isNumber(token))
+  );
+}
+
+/** What follows the time in "on Monday I went"; "Friday was moved" is still ahead. */
+function continuesWithPastVerb(tokens, index) {
+  const verbIndex = SUBJECT_PRONOUNS.has(getWord(tokens, index))
+    ? index + 1
+    : index;
+  return (
+    isPastVerb(tokens, verbIndex) &&
+    !isFutureCue(tokens, verbIndex) &&
+    !isFutureCue(tokens, verbIndex + 1)
+  );
+}
+
 /**
  * Whether the time at `tokens[startIndex..endIndex)` dates something that already
  * happened. The nearest verb before it decides, or else the verb right after it.
@@ -89,24 +123,32 @@ export function isInPastTense(tokens, startIndex, endIndex) {
   if (FUTURE_PREPOSITIONS.has(precedingWords[0])) {
     return false;
   }
-  for (let distance = 1; distance <= precedingWords.length; distance++) {
-    if (isFutureCue(tokens, startIndex - distance)) {
+  if (
+    precedingWords[0] === 'since' ||
+    (precedingWords[0] === 'from' && RESULT_NOUNS.has(precedingWords[1]))
+  ) {
+    return true;
+  }
+  for (
+    let index = startIndex - 1;
+    index >= startIndex - precedingWords.length;
+    index--
+  ) {
+    if (
+      isFutureCue(tokens, index) ||
+      opensVerblessClause(tokens, index, startIndex)
+    ) {
       return false;
     }
-    if (isPastVerb(tokens, startIndex - distance)) {
+    if (isPastVerb(tokens, index)) {
       return true;
     }
   }
-  const subjectIndex =
-    getWord(tokens, endIndex) === ',' && precedingWords.length <= 1
+  const opensSentence = precedingWords.length <= 1;
+  return continuesWithPastVerb(
+    tokens,
+    opensSentence && getWord(tokens, endIndex) === ','
       ? endIndex + 1
-      : endIndex;
-  const hasPronoun = SUBJECT_PRONOUNS.has(getWord(tokens, subjectIndex));
-  const verbIndex = hasPronoun ? subjectIndex + 1 : subjectIndex;
-  // "Friday was moved" is still ahead.
-  return (
-    isPastVerb(tokens, verbIndex) &&
-    !isFutureCue(tokens, verbIndex) &&
-    !isFutureCue(tokens, verbIndex + 1)
+      : endIndex,
   );
 }

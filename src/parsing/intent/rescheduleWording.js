@@ -1,4 +1,4 @@
-import { getPrecedingWords } from '../tokens/tokenQueries';
+import { getPrecedingWords, isNumber } from '../tokens/tokenQueries';
 import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
 
 const MOVE_VERBS = createWordSet(`
@@ -34,12 +34,18 @@ export function isMovePreposition(tokens, index) {
  */
 export function hasRescheduleWording(tokens, timeSpans) {
   const timeStarts = new Set(timeSpans.map(span => span.start));
+  const opensTime = index => timeStarts.has(tokens[index]?.start);
   return (
     timeSpans.length > 0 &&
-    tokens.some(
-      (token, index) =>
-        matchReschedulePhrase(tokens, index) ||
-        (timeStarts.has(token.start) && isMovePreposition(tokens, index)),
-    )
+    tokens.some((token, index) => {
+      // "Oat milk instead of cream" replaces no time.
+      if (token.word === 'instead' && tokens[index + 1]?.word === 'of') {
+        return opensTime(index + 2) || isNumber(tokens[index + 2]);
+      }
+      return (
+        matchReschedulePhrase(tokens, index) !== undefined ||
+        (opensTime(index) && isMovePreposition(tokens, index))
+      );
+    })
   );
 }

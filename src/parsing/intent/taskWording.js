@@ -1,7 +1,7 @@
 import {
   getWord,
   isNumber,
-  splitSentences,
+  splitTokens,
   trimTokens,
 } from '../tokens/tokenQueries';
 import { isAlphanumeric } from '../tokens/tokenizeText';
@@ -80,6 +80,17 @@ function isImperative(sentence) {
   return TASK_VERBS.has(firstWord) && !opensWithSubject(tokens);
 }
 
+/** The end of a sentence, or the comma of "the tap is leaking, call the plumber". */
+function precedesClause(tokens, index) {
+  const object = tokens[index + 2];
+  return (
+    tokens[index].word === '.' ||
+    ([',', ':', 'so'].includes(tokens[index].word) &&
+      (DETERMINERS.has(object?.word) || Boolean(object?.isCapitalized)) &&
+      TASK_VERBS.has(tokens[index + 1].word))
+  );
+}
+
 function hasTaskPhrase(tokens) {
   let index = 0;
   while (index < tokens.length) {
@@ -94,5 +105,10 @@ function hasTaskPhrase(tokens) {
 
 /** Whether `tokens`, with times masked, hold an imperative or a phrase such as "need to". */
 export function hasTaskWording(tokens) {
-  return hasTaskPhrase(tokens) || splitSentences(tokens).some(isImperative);
+  return (
+    hasTaskPhrase(tokens) ||
+    splitTokens(tokens, (_token, index) => precedesClause(tokens, index)).some(
+      isImperative,
+    )
+  );
 }

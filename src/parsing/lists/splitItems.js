@@ -1,9 +1,5 @@
 import { MAX_CHECKLIST_ITEM_LENGTH } from '../../constants/limits';
-import {
-  capitalizeFirstLetter,
-  collapseWhitespace,
-  truncateText,
-} from '../../utils/text';
+import { formatExcerpt } from '../formatExcerpt';
 import { TASK_VERBS } from '../intent/taskWording';
 import {
   getSourceText,
@@ -54,6 +50,11 @@ const TAIL_OPENERS = new Set(
     word => !['of', 'or', 'and', 'with', 'without'].includes(word),
   ),
 );
+const PERSON_NOUNS = createWordSet(
+  'mom mum dad grandma grandpa sister brother wife husband kids',
+);
+// "get the car washed"
+const PARTICIPLE_ENDING = /..[^e]ed$/;
 // Verbs that also open the name of a thing: "paint brushes".
 const NOUN_LIKE_VERBS = createWordSet(
   'water paint plant book phone mop iron vacuum watch wrap ring file post',
@@ -61,10 +62,7 @@ const NOUN_LIKE_VERBS = createWordSet(
 
 /** Returns `itemText` as a checklist shows it. */
 export function formatItem(itemText) {
-  return truncateText(
-    capitalizeFirstLetter(collapseWhitespace(itemText)),
-    MAX_CHECKLIST_ITEM_LENGTH,
-  );
+  return formatExcerpt(itemText, MAX_CHECKLIST_ITEM_LENGTH);
 }
 
 function trimItem(tokens) {
@@ -104,23 +102,35 @@ function opensWithVerb(part) {
 }
 
 function isThing(part) {
+  const lastWord = getWord(part, part.length - 1);
   // "the salmon one" describes the previous item.
-  const isApposition =
-    part.length > 1 && getWord(part, part.length - 1) === '1';
+  const isApposition = part.length > 1 && lastWord === '1';
   return (
     part.length <= MAX_ITEM_TOKENS &&
     part.some(token => isContentWord(token) && !isNumber(token)) &&
     !isApposition &&
+    !PARTICIPLE_ENDING.test(lastWord) &&
     !opensWithVerb(part) &&
     !includesAnyWord(part, CLAUSE_WORDS)
   );
 }
 
+/** The "Ella" of "a gift for Sam and Ella". */
+function isSecondRecipient(part, previousPart = []) {
+  return (
+    previousPart.some(token => token.word === 'for') &&
+    (part[0].isCapitalized || includesAnyWord(part, PERSON_NOUNS))
+  );
+}
+
 /** Returns the things that `tokens` enumerate, each as its tokens, up to the first part that is not a thing. */
 export function readThings(tokens) {
-  const parts = splitParts(tokens).map(removeTail);
-  const remarkIndex = parts.findIndex(part => !isThing(part));
-  return remarkIndex === -1 ? parts : parts.slice(0, remarkIndex);
+  const parts = splitParts(tokens);
+  const things = parts
+    .filter((part, index) => !isSecondRecipient(part, parts[index - 1]))
+    .map(removeTail);
+  const remarkIndex = things.findIndex(thing => !isThing(thing));
+  return remarkIndex === -1 ? things : things.slice(0, remarkIndex);
 }
 
 export function formatParts(text, parts) {

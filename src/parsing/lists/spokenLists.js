@@ -32,10 +32,17 @@ const AFTERTHOUGHT_OPENERS = createWordSet('also and plus add');
 const NON_LIST_WORDS = new Set(
   [...Object.values(MASKS), ...PREPOSITIONS].filter(word => word !== 'of'),
 );
+// With no verb or heading, one of these tells a shopping list from "Paris, Rome, Berlin".
+const STAPLE_NOUNS = createWordSet(`
+  milk eggs bread butter cheese yogurt cream coffee tea juice water beer wine sugar flour
+  rice pasta cereal oats oil salt beans chicken beef bacon ham fish salmon tofu apples
+  bananas oranges lemons berries avocados tomatoes potatoes onions garlic carrots lettuce
+  spinach chips sauce soap shampoo toothpaste detergent paper towels batteries bags
+`);
 const NEGATIONS = createWordSet("don't not no never didn't won't");
 // "get up", "get ready and go"
 const NON_OBJECTS = createWordSet(
-  'up out off back down ready dressed home going rid better started done',
+  'up out off back down ready dressed home going rid better rest sleep',
 );
 // "to my weekly grocery shopping list"
 const MAX_LIST_NAME_TOKENS = 5;
@@ -81,17 +88,13 @@ function isNegated(tokens, verbIndex) {
 function readObjects(tokens, verbIndex) {
   const verb = matchListVerb(tokens, verbIndex);
   const startIndex = verbIndex + (verb?.words.length ?? 1);
-  if (
-    isNegated(tokens, verbIndex) ||
-    NON_OBJECTS.has(getWord(tokens, startIndex))
-  ) {
-    return [];
-  }
+
   const things = readThings(tokens.slice(startIndex));
   // "pick up Sam and Ella"
   const arePeople =
     verb?.value === 'general' && things.every(thing => thing[0].isCapitalized);
-  return arePeople ? [] : things;
+  const isIdiom = NON_OBJECTS.has(things[0]?.[0].word);
+  return arePeople || isIdiom || isNegated(tokens, verbIndex) ? [] : things;
 }
 
 /** Dictation writes "shopping list, milk, eggs" with a comma. */
@@ -129,6 +132,8 @@ export function readBareItems(tokens) {
   const things = readThings(listTokens);
   const isList =
     things.length >= MIN_BARE_ITEM_COUNT &&
+    (listTokens.length < tokens.length ||
+      includesAnyWord(listTokens, STAPLE_NOUNS)) &&
     things.length === splitParts(listTokens).length &&
     // "level 3, row 5, spot 12"
     things.every(

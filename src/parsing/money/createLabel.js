@@ -1,9 +1,5 @@
 import { MAX_MONEY_LABEL_LENGTH } from '../../constants/limits';
-import {
-  capitalizeFirstLetter,
-  collapseWhitespace,
-  truncateText,
-} from '../../utils/text';
+import { formatExcerpt } from '../formatExcerpt';
 import {
   getSourceText,
   isContentWord,
@@ -12,8 +8,12 @@ import {
   trimTokens,
 } from '../tokens/tokenQueries';
 import { MASKS } from '../tokens/vocabulary';
+import { createWordSet } from '../tokens/wordLists';
 import { AMOUNT_TRAILERS } from './moneyWords';
 
+const LABEL_PADDING = createWordSet(
+  'like extra roughly finally went got get see',
+);
 const MASK_WORDS = new Set(Object.values(MASKS));
 
 function isWithin(index, { startIndex, endIndex }) {
@@ -24,17 +24,16 @@ function isLabelWord(token) {
   return (
     isContentWord(token) &&
     !AMOUNT_TRAILERS.has(token.word) &&
-    token.word !== 'extra'
+    !LABEL_PADDING.has(token.word)
   );
 }
 
-/** Returns the stretches of the candidate's wording that its amount, verbs, times and commas leave. */
+/** Returns the stretches of the candidate's wording that its amount, verbs and masks leave. */
 function getFragments({ tokens, amount, labelRange, cues }) {
   const { startIndex, endIndex } = labelRange;
   return splitTokens(
     tokens.slice(startIndex, endIndex),
     (token, offset) =>
-      token.word === ',' ||
       MASK_WORDS.has(token.word) ||
       [amount, ...cues].some(range => isWithin(startIndex + offset, range)),
   ).filter(fragment =>
@@ -45,7 +44,7 @@ function getFragments({ tokens, amount, labelRange, cues }) {
 /** Returns what the `Candidate`'s money was for, in the user's words. */
 export function createLabel(text, candidate, sign) {
   const fragments = getFragments(candidate);
-  // "Sent Maya $35 for the ticket" is about the ticket.
+  // "Gave Ana $30 for the cake" is about the cake.
   const fragment =
     fragments.find(([first]) => ['for', 'on'].includes(first.word)) ??
     fragments[0];
@@ -56,8 +55,5 @@ export function createLabel(text, candidate, sign) {
     text,
     trimTokens(fragment, token => !isLabelWord(token)),
   );
-  return truncateText(
-    capitalizeFirstLetter(collapseWhitespace(label)),
-    MAX_MONEY_LABEL_LENGTH,
-  );
+  return formatExcerpt(label, MAX_MONEY_LABEL_LENGTH);
 }

@@ -4,6 +4,20 @@ import { AMOUNT_TRAILERS } from './moneyWords';
 import { splitClauses } from './splitClauses';
 import { UNIT_WORDS } from '../tokens/vocabulary';
 
+/**
+ * An amount with the context that decides whether it is money.
+ *
+ * @typedef {object} Candidate
+ * @property {object[]} tokens The sentence.
+ * @property {object} amount
+ * @property {string} previousWord
+ * @property {string} nextWord
+ * @property {object} [cue] The verb that governs the amount.
+ * @property {{startIndex: number, endIndex: number}} labelRange The clauses that say what it is for.
+ * @property {object[]} topicTokens The content words in `labelRange`.
+ * @property {object[]} cues The verbs in `labelRange`.
+ */
+
 // How far back a verb or a label can stand from its amount.
 const MAX_CONTEXT_CLAUSES = 4;
 
@@ -23,7 +37,13 @@ function findOwnCue({ cues }, amount) {
   // "The quote was 650" and "got a $650 quote" report no payment.
   const isWeak =
     cue?.kind === CUE_KINDS.report || cue?.kind === CUE_KINDS.transfer;
-  return (isWeak && cues.find(other => other.isQuote)) || cue;
+  const quote = cues.find(other => other.isQuote);
+  // "There is a $5 fee on my statement" reports one in the present tense.
+  return (
+    (isWeak && quote) ||
+    (!quote && cues.find(other => other.isStatementLine)) ||
+    cue
+  );
 }
 
 /** In "spent 20 on lunch and 5 on coffee" and "paid the rent, 1200" the verb carries over. */
@@ -36,18 +56,18 @@ function findInheritedCue(tokens, earlierClauses, clause, amount) {
     source.cues.find(({ kind }) => kind === CUE_KINDS.payment) ??
     source.cues[source.cues.length - 1];
   const hasOwnLabel =
-    clause.topicTokens.length > 0 && amount.startIndex > clause.startIndex;
+    clause.topicTokens[0]?.start < tokens[amount.startIndex].start;
   if (cue.kind === CUE_KINDS.unrealized || !hasOwnLabel) {
     return cue;
   }
-  // "Bought bread and milk for 6" goes on; "got paid 800, groceries 120" starts a ledger line.
+  // "Bought bread and milk for 6" goes on; "earned 300, groceries 70" starts a ledger line.
   const continuesList =
     getWord(tokens, clause.startIndex - 1) === 'and' &&
     (source.amounts.length === 0 || cue.kind === CUE_KINDS.trade);
   return continuesList ? cue : undefined;
 }
 
-/** "Rent 1200, due Friday" */
+/** "Rent 950, due Friday" */
 function findTrailingCue(nextClause) {
   const cue = nextClause?.amounts.length === 0 ? nextClause.cues[0] : undefined;
   const isAboutAmount =
@@ -61,15 +81,27 @@ function findTrailingCue(nextClause) {
 /** Returns the clauses that name the amount: its own, or the nearest earlier ones with a topic. */
 function findTopicClauses(tokens, earlierClauses, clause) {
   const clauses = [clause, ...earlierClauses];
-  const index = Math.max(0, clauses.findIndex(hasTopic));
-  const topicClause = clauses[index];
-  const previous = clauses[index + 1];
-  // "fish and chips, 12"
-  const continuesPrevious =
-    getWord(tokens, topicClause.startIndex - 1) === 'and' &&
-    topicClause.cues.length === 0 &&
-    previous?.amounts.length === 0;
-  return continuesPrevious ? [previous, topicClause] : [topicClause];
+  const lastIndex = Math.max(0, clauses.findIndex(hasTopic));
+  let firstIndex = lastIndex;
+  // The topic of "milk, eggs and bread, 12" is the whole enumeration.
+  if (getWord(tokens, clauses[lastIndex].startIndex - 1) === 'and') {
+    while (
+      clauses[firstIndex].cues.length === 0 &&
+      clauses[firstIndex + 1]?.amounts.length === 0
+    ) {
+      firstIndex += 1;
+    }
+  }
+  return clauses.slice(lastIndex, firstIndex + 1).reverse();
+}
+
+function getNeighborWords(tokens, amount, cue) {
+  // The "to" of "came to 86" is part of the verb.
+  const followsCue = cue?.endIndex === amount.startIndex;
+  return {
+    previousWord: followsCue ? '' : getWord(tokens, amount.startIndex - 1),
+    nextWord: getWord(tokens, amount.endIndex),
+  };
 }
 
 /** Returns the `Candidate`s of the sentence `tokens`, grouped by clause. */
@@ -93,14 +125,18 @@ export function findCandidates(tokens, defaultCurrency) {
       },
     };
     return [
-      clause.amounts.map(amount => ({
-        ...context,
-        amount,
-        cue:
+      clause.amounts.map(amount => {
+        const cue =
           findOwnCue(clause, amount) ??
           findInheritedCue(tokens, earlierClauses, clause, amount) ??
-          findTrailingCue(clauses[index + 1]),
-      })),
+          findTrailingCue(clauses[index + 1]);
+        return {
+          ...context,
+          amount,
+          cue,
+          ...getNeighborWords(tokens, amount, cue),
+        };
+      }),
     ];
   });
 }

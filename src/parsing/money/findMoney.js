@@ -1,22 +1,63 @@
 import { MAX_AMOUNT_MINOR, MIN_AMOUNT_MINOR } from '../../constants/limits';
-import { getSourceText, getSpan, splitSentences } from '../tokens/tokenQueries';
+import {
+  getSourceText,
+  getSpan,
+  getWord,
+  splitSentences,
+} from '../tokens/tokenQueries';
 import { isTransaction } from './amountRules';
 import { createLabel } from './createLabel';
 import { findCandidates } from './findCandidates';
 import { getSign } from './getSign';
+import { hasCurrency, isLikelyCount, readAmount } from './readAmount';
 
 // More than anyone dictates in one note; it bounds the rows that a paste creates.
 const MAX_AMOUNT_COUNT = 50;
 
+/** Dictation often writes a pause as a period: "Groceries. 86.20." */
+function joinLoneAmounts(tokens, currency) {
+  return tokens.map((token, index) => {
+    const amount =
+      token.word === '.' &&
+      (readAmount(tokens, index + 1, currency) ??
+        readAmount(tokens, index + 2, currency));
+    const isLoneAmount =
+      amount &&
+      amount.startIndex === index + 1 &&
+      ['', '.'].includes(getWord(tokens, amount.endIndex));
+    // A small whole number may be the marker of a numbered list.
+    return isLoneAmount && !isLikelyCount(amount)
+      ? { ...token, word: ',' }
+      : token;
+  });
+}
+
 /** A clause holds one plain amount at most, and none beside an amount with a currency. */
 function selectTransactions(clauseCandidates) {
-  const transactions = clauseCandidates.filter(isTransaction);
-  const hasCurrency = clauseCandidates.some(
-    ({ amount }) => amount.unit && !amount.unit.startsWith('pound'),
+  const candidatesWithCurrency = clauseCandidates.filter(({ amount }) =>
+    hasCurrency(amount),
   );
-  return hasCurrency
-    ? transactions.filter(({ amount }) => amount.unit)
-    : transactions.slice(0, 1);
+  return candidatesWithCurrency.length > 0
+    ? candidatesWithCurrency.filter(isTransaction)
+    : clauseCandidates.filter(isTransaction).slice(0, 1);
+}
+
+function findTransactions(tokens, currency) {
+  const clauses = splitSentences(joinLoneAmounts(tokens, currency)).flatMap(
+    sentence => findCandidates(sentence, currency),
+  );
+  const transactions = clauses.flatMap(selectTransactions);
+  // One line such as "coffee 4" makes the note a ledger, where "scone 3" is money too.
+  return transactions.some(({ cue }) => !cue)
+    ? clauses.flatMap(candidates =>
+        selectTransactions(
+          candidates.map(candidate => ({
+            ...candidate,
+            isInLedger: !candidate.cue,
+          })),
+        ),
+      )
+    : transactions;
 }
 
 function getTimesWithin(tokens, times) {
@@ -28,7 +69,7 @@ function canDateEntry(time, now) {
   return time.at <= now || (time.isToday && !time.hasClockTime && !time.repeat);
 }
 
-/** With no verb, a time still ahead makes the amount a plan: "rent 1200 on Friday". */
+/** With no verb, a time still ahead makes the amount a plan: "gym fee 40 on Monday". */
 function isPlanned(candidate, times, now) {
   if (candidate.cue) {
     return false;
@@ -77,9 +118,7 @@ function getRawAmount(text, { tokens, amount }) {
  *   `entryTimes` are those of `times` that date an entry.
  */
 export function findMoney(text, tokens, times, { now, currency }) {
-  const transactions = splitSentences(tokens)
-    .flatMap(sentence => findCandidates(sentence, currency))
-    .flatMap(selectTransactions)
+  const transactions = findTransactions(tokens, currency)
     .slice(0, MAX_AMOUNT_COUNT)
     .filter(candidate => !isPlanned(candidate, times, now));
   const validTransactions = transactions.filter(isInRange);

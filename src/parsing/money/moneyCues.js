@@ -1,4 +1,10 @@
-import { getPrecedingWords, getWord } from '../tokens/tokenQueries';
+import {
+  getPrecedingWords,
+  getWord,
+  includesAnyWord,
+  isContentWord,
+  isNumber,
+} from '../tokens/tokenQueries';
 import {
   DETERMINERS,
   FILLER_WORDS,
@@ -7,7 +13,13 @@ import {
 } from '../tokens/vocabulary';
 import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
 import { TASK_VERBS } from '../intent/taskWording';
-import { EXPENSE_NOUNS, PAYER_NOUNS } from './moneyWords';
+import { isCurrencyName } from './currencies';
+import {
+  EXPENSE_NOUNS,
+  isMoneyNoun,
+  LABEL_SEPARATORS,
+  PAYER_NOUNS,
+} from './moneyWords';
 
 /** What a verb says about the amounts that follow it. */
 export const CUE_KINDS = {
@@ -29,7 +41,7 @@ const matchCue = createPhraseMatcher([
   [
     { kind: payment, sign: -1 },
     `paid, spent, cost me, cost us, charged, billed, fined, tipped, donated, repaid, prepaid,
-     settled, venmoed, zelled, wired, transferred, lent, loaned, contributed, debited,
+     settled, venmoed, venmo'd, zelled, wired, transferred, lent, loaned, contributed, debited,
      deducted, overcharged, invested, chipped in, pitched in, shelled out, forked out,
      splurged, set me back, set us back, had to pay, ended up paying, ended up spending,
      ended up costing, i refunded, we refunded, i reimbursed, we reimbursed`,
@@ -37,7 +49,11 @@ const matchCue = createPhraseMatcher([
   [
     { kind: payment, sign: 1 },
     `got paid, i was paid, we were paid, i've been paid, earned, refunded, reimbursed,
-     credited, deposited, inherited, borrowed, brought in, took home, netted, cashed`,
+     credited, deposited, inherited, borrowed, brought in, took home, netted, hit the account, hit my account, cashed`,
+  ],
+  [
+    { kind: payment, sign: -1, isStatementLine: true },
+    'on my statement, in my statement, on my bank statement, statement shows',
   ],
   [{ kind: transfer, sign: -1 }, 'gave, sent, handed, blew, dropped'],
   [
@@ -62,16 +78,16 @@ const matchCue = createPhraseMatcher([
      could, should, might, must, can, if, gonna, going to, going up, goes, went up,
      need, needs, want, wants, wanted, plan to, planning, hope, hoping, thinking, considering,
      expect, expecting, expected, waiting, remind, reminder, remember, forget, tried, trying,
-     saw, save, saved, saving, set aside, afford, costs, charges, pays, spends, earns, makes,
-     gets, gives, buys, sells, receives, starts, spend, lend, borrow, withdraw, withdrew,
-     invest, convert, exchange, how much, how many`,
+     saw, found a, found an, found some, save, saved, saving, set aside, afford, costs, charges, pays, spends, earns, makes,
+     gets, gives, buys, saves, uses, finds, takes, puts, loses, wins, keeps, decides, leaves, lands, departs, arrives, sells, receives, starts, spend, lend, borrow, withdraw, withdrew,
+     invest, convert, exchange, how much, how many, equals, equal, what's, idea, prices, reached`,
   ],
   [
     { kind: unrealized, isQuote: true },
     `owe, owes, owed, owing, due, overdue, unpaid, outstanding, pending, invoiced,
      quote, quoted, quotes, estimate, estimated, offer, offered, offering, bid, asking, asked,
      requested, promised, budget, budgeted, goal, limit, balance, worth, valued, priced, price,
-     listed, selling for, approved`,
+     listed, selling, on sale, for sale, originally, normally, approved`,
   ],
 ]);
 
@@ -82,7 +98,15 @@ const IRREALIS_WORDS = createWordSet(`
 const AUXILIARY_FILLERS = createWordSet(
   'i we you he she they it have been yet even ever really actually only also probably',
 );
+const CLAUSE_OPENERS = new Set([...FILLER_WORDS, '', ',', ':', MASKS.time]);
 const RECIPIENT_PRONOUNS = createWordSet('me us');
+const SENDING_VERBS = createWordSet(
+  'sent transferred venmoed zelled wired gave',
+);
+const REPAYMENT_WORDS = createWordSet('back invoice share half refund');
+const PUT_TARGETS = createWordSet(
+  'gas petrol diesel fuel tank meter card visa amex deposit',
+);
 const CHARGE_VERBS = createWordSet('charged billed fined overcharged');
 
 /** "haven't paid", "will get paid", "if I spent" */
@@ -94,47 +118,105 @@ function isIrrealis(tokens, index) {
   );
 }
 
-/** "Dad sent me", "Sam paid 20 to me", "the client paid" */
+function isAdverb(word) {
+  return word.endsWith('ly') || word === 'just' || word === 'already';
+}
+
+/** "Dad sent me", "the client paid", "Tom paid back", "Mom sent 100" */
 function isPaidToUser(tokens, startIndex, endIndex) {
-  const isToUser = tokens
+  const verb = tokens[startIndex].word;
+  const objectWords = tokens
     .slice(endIndex, endIndex + 5)
-    .some(
-      (token, offset) =>
-        RECIPIENT_PRONOUNS.has(token.word) &&
-        (offset === 0 || getWord(tokens, endIndex + offset - 1) === 'to'),
-    );
-  const hasPayerSubject =
-    getPrecedingWords(tokens, startIndex, 2).some(word =>
-      PAYER_NOUNS.has(word),
-    ) && !['i', 'we', ','].includes(getWord(tokens, startIndex - 1));
+    .map(token => token.word);
+  if (CHARGE_VERBS.has(verb)) {
+    return false;
+  }
+  if (
+    objectWords.some(
+      (word, index) =>
+        RECIPIENT_PRONOUNS.has(word) &&
+        (index === 0 || objectWords[index - 1] === 'to'),
+    )
+  ) {
+    return true;
+  }
+  const subject =
+    tokens[startIndex - (isAdverb(getWord(tokens, startIndex - 1)) ? 2 : 1)];
+  if (
+    !isContentWord(subject) ||
+    isNumber(subject) ||
+    isCurrencyName(subject.word)
+  ) {
+    return false;
+  }
+  if (PAYER_NOUNS.has(subject.word) || objectWords[0] === 'out') {
+    return true;
+  }
+  // The subject of "rent paid" is what was paid; any other subject is someone else.
+  const hasNoRecipient =
+    SENDING_VERBS.has(verb) &&
+    !/^[a-z]/.test(objectWords[0]) &&
+    !objectWords.includes('to');
   return (
-    !CHARGE_VERBS.has(tokens[startIndex].word) && (isToUser || hasPayerSubject)
+    !isMoneyNoun(subject.word) &&
+    (hasNoRecipient ||
+      verb === 'repaid' ||
+      objectWords.some(word => REPAYMENT_WORDS.has(word)))
   );
 }
 
-/** "Pay rent 1200", "to send Lee 20"; not "Water bill 40" or "Paint, 32". */
+/** "Pay the sitter 60", "to send Ana 20"; not "Water bill 40" or "Paint, 32". */
 function isInstruction(tokens, index) {
-  if (!TASK_VERBS.has(tokens[index].word)) {
+  const { word } = tokens[index];
+  if (!TASK_VERBS.has(word)) {
     return false;
   }
   const previousWord = getWord(tokens, index - 1);
   const nextWord = getWord(tokens, index + 1);
-  if (previousWord === 'to' || SUBJECT_PRONOUNS.has(previousWord)) {
-    return true;
+  if (previousWord === 'to') {
+    // "went to get groceries" was carried out.
+    return !['went', 'stopped'].includes(getWord(tokens, index - 2));
   }
-  const opensClause =
-    ['', ',', ':', MASKS.time].includes(previousWord) ||
-    FILLER_WORDS.has(previousWord);
+
+  const precedesWord = /^[a-z]/.test(nextWord);
   const isNoun =
-    [',', ':', '-'].includes(nextWord) ||
-    (EXPENSE_NOUNS.has(tokens[index].word) &&
+    LABEL_SEPARATORS.has(nextWord) ||
+    (EXPENSE_NOUNS.has(word) &&
       !DETERMINERS.has(nextWord) &&
-      (tokens[index].word !== 'book' || !/^[a-z]/.test(nextWord)));
-  return opensClause && !isNoun;
+      !(word === 'book' && precedesWord));
+  return (
+    SUBJECT_PRONOUNS.has(previousWord) ||
+    (CLAUSE_OPENERS.has(previousWord) && !isNoun)
+  );
+}
+
+/** "Flights cost about 400" is in the present; "lunch cost 14" can only be past. */
+function isPresentCost(tokens, index) {
+  const subject = getWord(tokens, index - 1);
+  return (
+    tokens[index].word === 'cost' &&
+    (subject === 'they' ||
+      getPrecedingWords(tokens, index, 3).includes('each') ||
+      /[^s]s$/.test(subject)) &&
+    (!isMoneyNoun(subject) ||
+      ['about', 'around', 'like'].includes(getWord(tokens, index + 1)))
+  );
+}
+
+/** "Put" has no past form. "Put $30 of fuel in" reports a purchase; "put $30 aside" is a plan. */
+function isPastPut(tokens, index) {
+  return (
+    tokens[index].word === 'put' &&
+    !isIrrealis(tokens, index) &&
+    includesAnyWord(tokens.slice(index + 2, index + 8), PUT_TARGETS)
+  );
 }
 
 /** Returns the cue that starts at `tokens[index]` as `{kind, sign?, startIndex, endIndex}`, or null. */
 export function readCue(tokens, index) {
+  if (isPastPut(tokens, index)) {
+    return { kind: payment, sign: -1, startIndex: index, endIndex: index + 1 };
+  }
   const phrase = matchCue(tokens, index);
   if (!phrase) {
     return isInstruction(tokens, index)
@@ -146,7 +228,11 @@ export function readCue(tokens, index) {
     startIndex: index,
     endIndex: index + phrase.words.length,
   };
-  if (cue.kind === unrealized || isIrrealis(tokens, index)) {
+  if (
+    cue.kind === unrealized ||
+    isIrrealis(tokens, index) ||
+    (cue.kind === report && isPresentCost(tokens, index))
+  ) {
     return { ...cue, kind: unrealized };
   }
   const canReverse = cue.kind !== trade && cue.sign === -1;

@@ -21,7 +21,9 @@ export const EXPENSE_NOUNS = createWordSet(`
   shopping clothes clothing shoe sneaker boot jacket coat jeans shirt dress makeup toiletries
   book textbook magazine newspaper stationery toy headphone charger laptop cigarette
   ticket movie cinema theater theatre concert museum zoo bowling admission entry pass
-  amazon costco walmart ikea aldi lidl tesco sainsbury's kroger safeway walgreens cvs depot
+  litter battery batteries bulb mattress sofa bike glasses contacts perfume share split
+  allowance money deposit venmo zelle paypal ink cake bread milk produce fruit meat
+  amazon costco target walmart ikea aldi lidl tesco sainsbury's kroger safeway walgreens cvs depot
   starbucks mcdonald's mcdonalds chipotle doordash deliveroo netflix spotify hulu shell
 `);
 
@@ -29,6 +31,7 @@ export const INCOME_NOUNS = createWordSet(`
   salary wage wages paycheck paycheque payday payroll income earnings bonus commission
   refund rebate reimbursement cashback dividend dividends interest royalty royalties payout
   pension stipend scholarship winnings tips freelance overtime sale sales inheritance gig
+  tutoring babysitting consulting benefit benefits win prize
 `);
 
 /** Those whose payment is the user's income: "the client paid 500". */
@@ -42,10 +45,12 @@ export const MEASUREMENT_WORDS = createWordSet(`
   weigh weighs weighed weighing weight gained ounces lift lifted bench benched squat
   squats deadlift test exam quiz midterm essay score scored rating grade temperature fever
   pressure pulse sugar glucose cholesterol a1c bmi gpa steps pushups reps pace height
-  password passcode pin code combination version odometer mileage reading
+  password passcode pin code combination version odometer mileage reading time
+  count headcount attendance quantity qty rank streak year born sleep slept golf
+  oven wifi checkout meeting
 `);
 
-/** Nouns that a route or a service number follows: "bus 38", "flight 212". */
+/** Nouns that a route or a service number follows: "bus 14", "flight 212". */
 export const NUMBERED_SERVICES = createWordSet(
   'bus train tram flight ferry ticket lesson book pass entry',
 );
@@ -54,6 +59,9 @@ export const NUMBERED_SERVICES = createWordSet(
 export const NUMBERED_DOCUMENTS = createWordSet(
   'invoice order check cheque receipt claim',
 );
+
+/** Nouns whose "for" counts people: "a table for 6". */
+export const PARTY_SIZE_NOUNS = createWordSet('table reservation room');
 
 /** Words after an amount that leave it the last thing said about it. */
 export const AMOUNT_TRAILERS = createWordSet(`

@@ -38,7 +38,7 @@ const TWO_DECIMALS = /[.,]\d\d$/;
 const CENT_COUNT = /^\d\d?$/;
 const MULTIPLIERS = createWordMap([
   [1000, 'k grand'],
-  [1_000_000, 'mil'],
+  [1_000_000, 'm mil'],
   [1_000_000_000, 'billion bn'],
 ]);
 const BANKNOTES = createWordMap([
@@ -75,11 +75,23 @@ function readValue(tokens, index) {
   if (!meansOne && !isNumber(tokens[index])) {
     return null;
   }
+  // "1 200 euros"
+  if (
+    /^\d\d? \d{3}(?:,\d\d)?$/.test(`${word} ${nextWord}`) &&
+    !tokens[index].isSpelled &&
+    isCurrencyName(getWord(tokens, index + 2))
+  ) {
+    return { value: parseNumber(word + nextWord), endIndex: index + 2 };
+  }
   const value = meansOne ? 1 : parseNumber(word);
   if (value === undefined) {
     return null;
   }
-  return MULTIPLIERS.has(nextWord)
+  // Without a currency before it, "5m" is a distance.
+  const isScaled =
+    MULTIPLIERS.has(nextWord) &&
+    (nextWord !== 'm' || isCurrencyName(getWord(tokens, index - 1)));
+  return isScaled
     ? {
         value: value * MULTIPLIERS.get(nextWord),
         endIndex: index + 2,
@@ -130,13 +142,17 @@ function readSuffix(tokens, index) {
   return isUnit ? { unit: word, length: 1 } : null;
 }
 
-/** The second number of "nineteen ninety-five". */
+/** The cents of "twelve ninety-nine" or "three oh five". */
 function readSpokenCents(tokens, index) {
+  const hasZero = getWord(tokens, index) === 'oh';
+  const count = tokens[hasZero ? index + 1 : index];
   const isCents =
     tokens[index - 1].isSpelled &&
-    tokens[index]?.isSpelled &&
-    /^\d\d$/.test(tokens[index].word);
-  return isCents ? { count: Number(tokens[index].word), length: 1 } : null;
+    count?.isSpelled &&
+    count.word.length === (hasZero ? 1 : 2);
+  return isCents
+    ? { count: Number(count.word), length: hasZero ? 2 : 1 }
+    : null;
 }
 
 /** What follows the unit in "five dollars and ten cents" or "five pounds fifty". */
@@ -184,4 +200,14 @@ export function readAmount(tokens, index, defaultCurrency) {
     unit,
     hasCents: Boolean(cents) || TWO_DECIMALS.test(tokens[index].word),
   };
+}
+
+/** Whether `amount` is certainly money. Pounds are also a weight, so they do not count. */
+export function hasCurrency({ unit }) {
+  return unit !== undefined && !unit.startsWith('pound');
+}
+
+/** Whether `amount` is a small whole number, as in "got 3" or "paid for 4". */
+export function isLikelyCount({ unit, hasCents, amountMinor }) {
+  return !unit && !hasCents && amountMinor < 10 * MINOR_UNITS_PER_MAJOR_UNIT;
 }

@@ -1,7 +1,8 @@
-import { isContentWord } from '../tokens/tokenQueries';
+import { getWord, isContentWord, isNumber } from '../tokens/tokenQueries';
 import { createWordSet } from '../tokens/wordLists';
 import { readCue } from './moneyCues';
-import { readAmount } from './readAmount';
+import { isMoneyNoun } from './moneyWords';
+import { hasCurrency, readAmount } from './readAmount';
 
 /**
  * A stretch of a sentence that states at most one thing about money.
@@ -28,9 +29,21 @@ function createClause(startIndex) {
   };
 }
 
+/** The first half of "lunch 12 coffee 4". */
+function endsLedgerLine(tokens, { endIndex, cues, topicTokens }) {
+  return (
+    cues.length === 0 &&
+    topicTokens.length > 0 &&
+    isMoneyNoun(getWord(tokens, endIndex)) &&
+    tokens.slice(endIndex + 1, endIndex + 3).some(isNumber)
+  );
+}
+
 /** Splits the `tokens` of one sentence into `Clause`s. */
 export function splitClauses(tokens, defaultCurrency) {
   const clauses = [createClause(0)];
+  // In "30 euros for the museum and 12 for lunch" the currency carries over.
+  let currency = defaultCurrency;
   let index = 0;
   while (index < tokens.length) {
     const clause = clauses[clauses.length - 1];
@@ -44,13 +57,17 @@ export function splitClauses(tokens, defaultCurrency) {
     }
     clause.endIndex = index;
     if (amount) {
-      clause.amounts.push(amount);
+      currency = hasCurrency(amount) ? amount.currency : currency;
+      clause.amounts.push(amount.unit ? amount : { ...amount, currency });
     } else if (cue) {
       clause.cues.push(cue);
     } else if (isContentWord(token)) {
       clause.topicTokens.push(token);
     }
-    if (index - clause.startIndex >= MAX_CLAUSE_TOKENS) {
+    if (
+      index - clause.startIndex >= MAX_CLAUSE_TOKENS ||
+      (amount && endsLedgerLine(tokens, clause))
+    ) {
       clauses.push(createClause(index));
     }
   }

@@ -40,6 +40,11 @@ export const MONTH = `(${[...MONTHS.keys()].join('|')})`;
 export const WEEKDAY = `(${[...WEEKDAYS.keys()].join('|')})`;
 export const DAY_PART = `(${DAY_PARTS.join('|')})`;
 
+/** Whether `word` names a day still to come. */
+export function isDayWord(word) {
+  return word === 'tomorrow' || word === 'tonight' || WEEKDAYS.has(word);
+}
+
 export function isCalendarWord(word) {
   return MONTHS.has(word) || WEEKDAYS.has(word) || DAY_PARTS.includes(word);
 }

@@ -13,6 +13,7 @@ import { REPEAT_RULES } from './rules/repeatRules';
  * @property {(groups: string[], context: RuleContext) => object|null} read Returns null to
  *   reject the match, or chrono components with optional `tags` and an optional
  *   `endIndex` that extends the match.
+ * @property {number} [maxMatchCount] Bounds the calls of a costly `read` on one text.
  *
  * @typedef {object} RuleContext
  * @property {object[]} tokens
@@ -34,9 +35,9 @@ const RULES = [
   ...OFFSET_RULES,
   ...CLOCK_RULES,
   ...BARE_HOUR_RULES,
-].map(({ pattern, read }) => ({
-  regExp: new RegExp(`(?<![^ ])(?:${pattern})(?![^ ])`),
-  read,
+].map(rule => ({
+  ...rule,
+  regExp: new RegExp(`(?<![^ ])(?:${rule.pattern})(?![^ ])`),
 }));
 
 function createRuleContext(tokenText, match, options) {
@@ -60,12 +61,19 @@ function createRuleContext(tokenText, match, options) {
   };
 }
 
-/** Returns one chrono parser a time rule. `options` is `{now: Date, isDayFirst}`. */
-export function createTimeParsers(tokenText, options) {
-  return RULES.map(({ regExp, read }) => ({
+function createParser(
+  { regExp, read, maxMatchCount = Infinity },
+  tokenText,
+  options,
+) {
+  let matchCount = 0;
+  return {
     pattern: () => regExp,
     extract(parsingContext, match) {
-      const context = createRuleContext(tokenText, match, options);
+      matchCount += 1;
+      const context =
+        matchCount <= maxMatchCount &&
+        createRuleContext(tokenText, match, options);
       const reading = context && read(match.slice(1), context);
       if (!reading) {
         return null;
@@ -78,5 +86,10 @@ export function createTimeParsers(tokenText, options) {
         .createParsingResult(match.index, text, components)
         .addTags(tags);
     },
-  }));
+  };
+}
+
+/** Returns one chrono parser a time rule. `options` is `{now: Date, isDayFirst}`. */
+export function createTimeParsers(tokenText, options) {
+  return RULES.map(rule => createParser(rule, tokenText, options));
 }

@@ -1,3 +1,4 @@
+import { matchExtraHalf } from '../tokens/numberWords';
 import { getWord } from '../tokens/tokenQueries';
 import { createPhraseMatcher, createWordMap } from '../tokens/wordLists';
 
@@ -21,15 +22,22 @@ const matchCountPhrase = createPhraseMatcher([
   [2, 'a couple of, a couple, couple of'],
   [3, 'a few'],
 ]);
-const matchExtraHalf = createPhraseMatcher([[0.5, 'and a half, 1/2, ½']]);
-const COUNT = /^\d{1,3}(?:\.\d+)?$/;
 
+const COUNT = /^\d{1,3}(?:[-.]\d\d?)?$/;
+
+/** A range counts as its start: "5-10", "two or three". */
 function readCount(tokens, index) {
+  const phrase = matchCountPhrase(tokens, index);
   const word = getWord(tokens, index);
-  return (
-    matchCountPhrase(tokens, index) ??
-    (COUNT.test(word) ? { value: Number(word), words: [word] } : null)
-  );
+  if (phrase || !COUNT.test(word)) {
+    return (
+      phrase && { value: phrase.value, endIndex: index + phrase.words.length }
+    );
+  }
+  const isRange =
+    ['or', 'to'].includes(getWord(tokens, index + 1)) &&
+    COUNT.test(getWord(tokens, index + 2));
+  return { value: parseFloat(word), endIndex: index + (isRange ? 3 : 1) };
 }
 
 /** "ten minutes", "two and a half hours", "an hour and a half" */
@@ -38,9 +46,8 @@ function readTerm(tokens, index) {
   if (!count) {
     return null;
   }
-  const halfBefore = matchExtraHalf(tokens, index + count.words.length);
-  const unitIndex =
-    index + count.words.length + (halfBefore?.words.length ?? 0);
+  const halfBefore = matchExtraHalf(tokens, count.endIndex);
+  const unitIndex = count.endIndex + (halfBefore?.words.length ?? 0);
   const unit = UNITS.get(getWord(tokens, unitIndex));
   if (!unit) {
     return null;

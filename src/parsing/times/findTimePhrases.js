@@ -53,6 +53,14 @@ const ADVERBIAL_OPENERS = createWordSet(
 );
 const PARTICLES = createWordSet('on in at about');
 
+function getWeekOffset(result) {
+  const tag = findTag(result, Object.keys(WEEK_OFFSETS));
+  // With no weekday, "this week" narrows nothing.
+  return tag === 'thisWeek' && !result.start.isCertain('weekday')
+    ? undefined
+    : WEEK_OFFSETS[tag];
+}
+
 function createPhrase(result, tokenText) {
   return {
     startIndex: tokenText.getStartIndex(result),
@@ -61,7 +69,7 @@ function createPhrase(result, tokenText) {
     month: getStated(result, 'month'),
     day: getStated(result, 'day'),
     weekday: getStated(result, 'weekday'),
-    weekOffset: WEEK_OFFSETS[findTag(result, Object.keys(WEEK_OFFSETS))],
+    weekOffset: getWeekOffset(result),
     hour: getStated(result, 'hour'),
     minute: getStated(result, 'minute'),
     isHourExact: result.start.isCertain('meridiem'),

@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { addWeeks } from 'date-fns/addWeeks';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { isWeekend } from 'date-fns/isWeekend';
+import { nextDay } from 'date-fns/nextDay';
 import { setDay } from 'date-fns/setDay';
 import { DAY_PART_HOURS } from './calendarWords';
 import { NIGHT_END_HOUR } from './timeFields';
@@ -63,7 +64,11 @@ function getCandidateDates(phrase, today) {
 function getCandidateDays(phrase, today) {
   const { month, day, weekday, weekOffset, frequency } = phrase;
   if (month !== undefined || day !== undefined) {
-    return getCandidateDates(phrase, today);
+    const dates = getCandidateDates(phrase, today);
+    // In "every Monday starting tomorrow" the date only says when to begin.
+    return frequency === 'weekly' && weekday !== undefined
+      ? dates.map(date => nextDay(addDays(date, -1), weekday))
+      : dates;
   }
   if (weekday !== undefined || weekOffset !== undefined) {
     const dayThisWeek = setDay(today, weekday ?? Weekday.MONDAY, {

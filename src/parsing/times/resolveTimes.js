@@ -19,7 +19,7 @@ function isNarration({ isPast, isOffset, frequency }) {
 
 function createTime(phrase, resolvedAt, now) {
   const isToday = isSameDay(resolvedAt, now);
-  // "Had oatmeal this morning", said at 8, is not about 9:00.
+  // "Went running this morning", said at 8, is not about 9:00.
   const at = phrase.isPast && isToday ? Math.min(resolvedAt, now) : resolvedAt;
   return {
     start: phrase.start,

@@ -1,4 +1,4 @@
-import { splitWords } from './wordLists';
+import { createPhraseMatcher, splitWords } from './wordLists';
 
 function createNumberMap(wordsFromZero, wordsFromTwenty) {
   return new Map([
@@ -28,20 +28,38 @@ const SCALES = [
 const SCALE_WORDS = new Set(SCALES.map(scale => scale.word));
 const DECIMAL_NUMBER = /^\d{1,3}(?:\.\d+)?$/;
 
+const matchMultiplierPhrase = createPhraseMatcher([
+  [1, 'a'],
+  [2, 'a couple, a couple of'],
+]);
+
+/** Matches the half in "two and a half". */
+export const matchExtraHalf = createPhraseMatcher([
+  [0.5, 'and a half, 1/2, ½'],
+]);
+
 function isDigitWord(token) {
   return CARDINALS.get(token?.word) < 10;
 }
 
 // Each reader returns `{value, endIndex, isOrdinal?}` with an exclusive `endIndex`, or null.
 
-/** "a" in "a hundred", "1.5" in "1.5 million". */
+/** What precedes the scale in "a hundred", "1.5 million" or "two and a half thousand". */
 function readMultiplier(tokens, index) {
-  if (!SCALE_WORDS.has(tokens[index + 1]?.word)) {
+  const phrase = matchMultiplierPhrase(tokens, index);
+  const word = tokens[index]?.word;
+  const value =
+    phrase?.value ??
+    CARDINALS.get(word) ??
+    (DECIMAL_NUMBER.test(word) ? Number(word) : undefined);
+  if (value === undefined) {
     return null;
   }
-  const word = tokens[index].word === 'a' ? '1' : tokens[index].word;
-  return DECIMAL_NUMBER.test(word)
-    ? { value: Number(word), endIndex: index + 1 }
+  const halfIndex = index + (phrase?.words.length ?? 1);
+  const half = matchExtraHalf(tokens, halfIndex);
+  const endIndex = halfIndex + (half?.words.length ?? 0);
+  return SCALE_WORDS.has(tokens[endIndex]?.word)
+    ? { value: value + (half?.value ?? 0), endIndex }
     : null;
 }
 
@@ -50,8 +68,9 @@ function readBelowHundred(tokens, index) {
   if (ORDINALS.has(word)) {
     return { value: ORDINALS.get(word), endIndex: index + 1, isOrdinal: true };
   }
-  if (!CARDINALS.has(word)) {
-    return readMultiplier(tokens, index);
+  const multiplier = readMultiplier(tokens, index);
+  if (multiplier || !CARDINALS.has(word)) {
+    return multiplier;
   }
   const value = CARDINALS.get(word);
   const nextWord = tokens[index + 1]?.word;

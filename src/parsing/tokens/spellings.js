@@ -14,7 +14,7 @@ export const CANONICAL_SPELLINGS = createWordMap([
   ['saturday', 'saterday satuday'],
   ['january', 'janurary janaury'],
   ['february', 'febuary feburary febrary'],
-  ['noon', 'midday noontime'],
+  ['noon', 'midday noontime noonish'],
   ['night', 'nite'],
   ['next', 'nxt'],
   ['until', "til till 'til untill"],

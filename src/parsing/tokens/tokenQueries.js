@@ -108,6 +108,7 @@ export function maskSpans(tokens, spans, mask) {
       maskedTokens.push({
         ...token,
         word: mask,
+        start: span.start,
         end: span.end,
         isCapitalized: false,
       });

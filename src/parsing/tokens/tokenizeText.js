@@ -1,5 +1,6 @@
 import { joinNumberWords } from './numberWords';
 import { ABBREVIATIONS, CANONICAL_SPELLINGS } from './spellings';
+import { PREPOSITIONS } from './vocabulary';
 
 /**
  * @typedef {object} Token
@@ -23,6 +24,7 @@ const TOKEN = new RegExp(
 );
 
 const ALPHANUMERIC_START = new RegExp(`^(?:\\d|${LETTER})`);
+const HESITATIONS = new Set(['um', 'umm', 'uh', 'erm']);
 const SENTENCE_ENDS = new Set(['.', '!', '?', ';', '\n']);
 
 function normalizeMatch(match) {
@@ -79,10 +81,26 @@ function isInnerPunctuation(text, tokens, index) {
   );
 }
 
+/** The "um" of "at, um, 4", and the commas that set it off after a preposition. */
+function isHesitation(tokens, index) {
+  const getWordAt = offset => tokens[index + offset]?.word;
+  if (getWordAt(0) !== ',') {
+    return HESITATIONS.has(getWordAt(0));
+  }
+  return (
+    HESITATIONS.has(getWordAt(-1)) ||
+    (HESITATIONS.has(getWordAt(1)) && PREPOSITIONS.has(getWordAt(-1)))
+  );
+}
+
 /** Splits `text` into the tokens that every parser reads. */
 export function tokenizeText(text) {
   const tokens = scanTokens(text);
   return joinNumberWords(
-    tokens.filter((_token, index) => !isInnerPunctuation(text, tokens, index)),
+    tokens.filter(
+      (_token, index) =>
+        !isInnerPunctuation(text, tokens, index) &&
+        !isHesitation(tokens, index),
+    ),
   );
 }

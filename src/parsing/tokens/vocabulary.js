@@ -32,7 +32,7 @@ export const AUXILIARY_VERBS = createWordSet(`
 `);
 
 export const FILLER_WORDS = createWordSet(`
-  um umm uh er erm hmm oh ok okay so well hey yeah yes right also and then please just
+  hmm oh ok okay so well hey yeah yes right also and then please just
   actually anyway maybe
 `);
 

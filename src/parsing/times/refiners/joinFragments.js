@@ -4,19 +4,11 @@ import { areCompatible, hasTag, TAGS } from '../timeFields';
 // Far more than ten minutes of speech holds; it bounds the work on repetitive text.
 const MAX_FRAGMENT_COUNT = 300;
 const MAX_CONNECTOR_COUNT = 3;
+// "t" is the separator of an ISO timestamp.
 const CONNECTORS = createWordSet(
-  'at on in the of by for from around about before after like starting beginning between',
+  't at on in the of by for from around about before after like starting beginning between',
 );
-const PUNCTUATED_CONNECTORS = new Set([
-  ...CONNECTORS,
-  ',',
-  '-',
-  ':',
-  '(',
-  ')',
-  'um',
-  'uh',
-]);
+const PUNCTUATED_CONNECTORS = new Set([...CONNECTORS, ',', '-', ':', '(', ')']);
 
 function getEndOffset(result) {
   return result.index + result.text.length;

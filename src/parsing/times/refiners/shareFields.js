@@ -70,7 +70,7 @@ function isWeekAndWeekday(left, right) {
   );
 }
 
-/** "on Feb 4 at King's Park at 2 p.m."; not "at 5 about tomorrow's meeting". */
+/** "on May 6 at the clinic at 11 a.m."; not "at 5 about tomorrow's meeting". */
 function isOneMoment(left, right, gap) {
   const isComplementary =
     !(hasDays(left) && hasDays(right)) || isWeekAndWeekday(left, right);
@@ -82,13 +82,22 @@ function isOneMoment(left, right, gap) {
   );
 }
 
+/** "Monday, Tuesday", "8am and 8pm"; not "at 6, tomorrow at 9". */
+function isList(left, right, gap) {
+  const areAlike = /^\d/.test(left.text) === /^\d/.test(right.text);
+  return (
+    gap.every(word => LIST_CONNECTORS.has(word)) &&
+    (areAlike || gap.includes('and'))
+  );
+}
+
 function shareBetween(left, right, gap) {
   if (isOneMoment(left, right, gap)) {
     ALL_FIELDS.forEach(fields => {
       copyFields(left, right, fields);
       copyFields(right, left, fields);
     });
-  } else if (gap.every(word => LIST_CONNECTORS.has(word))) {
+  } else if (isList(left, right, gap)) {
     // "every Monday and Thursday at 6", "at 8am and 8pm tomorrow"
     inheritFields(
       right,

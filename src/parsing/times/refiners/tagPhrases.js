@@ -9,9 +9,14 @@ import {
   DAY_PART_FIELDS,
   hasFields,
   inheritFields,
+  REPEAT_FIELDS,
   TAGS,
 } from '../timeFields';
 
+const CORRECTION_WORDS = createWordSet(
+  'no wait sorry actually mean scratch make',
+);
+const CORRECTION_PADDING = createWordSet(', . - at on i it that oh');
 const RANGE_CONNECTORS = createWordSet('to - until through or');
 
 /** Tags the phrases that date something which already happened: "met Sam on Monday". */
@@ -48,6 +53,14 @@ function isMove(oldPhrase, newPhrase, tokenText) {
   );
 }
 
+/** "at 3, no wait, at 4" */
+function isCorrection(oldPhrase, newPhrase, tokenText) {
+  const words = tokenText
+    .getWordsBetween(oldPhrase, newPhrase)
+    .filter(word => !CORRECTION_PADDING.has(word));
+  return words.length > 0 && words.every(word => CORRECTION_WORDS.has(word));
+}
+
 /** "from 2pm to 4pm", "between Monday and Friday" */
 function isRange(start, end, tokenText) {
   const connector = tokenText.getWordsBetween(start, end).join(' ');
@@ -63,7 +76,7 @@ function isRange(start, end, tokenText) {
 }
 
 /**
- * Tags the phrases that set no reminder: a negated time, the old time of a move and
+ * Tags the phrases that set no reminder: a negated time, a moved or corrected one and
  * the end of a range. The phrase that counts takes what only the other one states.
  */
 export function tagIgnoredPhrases(phrases, tokenText) {
@@ -71,7 +84,11 @@ export function tagIgnoredPhrases(phrases, tokenText) {
     const previous = phrases[index - 1];
     if (isNegated(phrase, tokenText)) {
       phrase.addTag(TAGS.ignored);
-    } else if (previous && isMove(previous, phrase, tokenText)) {
+    } else if (
+      previous &&
+      (isMove(previous, phrase, tokenText) ||
+        isCorrection(previous, phrase, tokenText))
+    ) {
       inheritFields(
         phrase,
         previous,
@@ -81,7 +98,12 @@ export function tagIgnoredPhrases(phrases, tokenText) {
       );
       previous.addTag(TAGS.ignored);
     } else if (previous && isRange(previous, phrase, tokenText)) {
-      inheritFields(previous, phrase, ALL_FIELDS);
+      // "Every day until Friday" does not start on Friday.
+      inheritFields(
+        previous,
+        phrase,
+        hasFields(previous, REPEAT_FIELDS) ? [CLOCK_FIELDS] : ALL_FIELDS,
+      );
       phrase.addTag(TAGS.ignored);
     }
   });

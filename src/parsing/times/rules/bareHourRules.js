@@ -1,3 +1,4 @@
+import { isInPastTense } from '../../intent/pastTense';
 import { isMovePreposition } from '../../intent/rescheduleWording';
 import {
   getPrecedingWords,
@@ -9,22 +10,29 @@ import { IDENTIFIER_WORDS } from '../../tokens/vocabulary';
 import { isAlphanumeric } from '../../tokens/tokenizeText';
 import { createWordSet } from '../../tokens/wordLists';
 import { isCurrencyName } from '../../money/currencies';
-import { DAY_PARTS, isCalendarWord, MONTHS, WEEKDAYS } from '../calendarWords';
+import { isMoneyNoun } from '../../money/moneyWords';
+import { DAY_PARTS, isCalendarWord, isDayWord, MONTHS } from '../calendarWords';
 import { markWeakUnless } from '../timeFields';
-import { CLOCK, endsInQuantity, parseClock } from './clockFormat';
+import {
+  CLOCK,
+  createExactClock,
+  endsInQuantity,
+  parseClock,
+} from './clockFormat';
 
 // A number with no am, pm or colon is a time only where its context says so.
 
 const QUANTITY_CUES = createWordSet(`
   look looked looking priced valued rated capped fixed stuck sold sell selling bake roast
   increase increased decrease reduce raise cut divide divided multiply
-  won lost beat spent paid cost costs tipped
+  won lost beat spent paid cost costs tipped invite
 `);
 const ALARM_WORDS = createWordSet(`
   alarm alarms reminder alert notification wake set schedule scheduled rescheduled appointment meeting
 `);
 const LOOSE_PREPOSITIONS = createWordSet('by around before after until');
-const LATER_DAY_WORDS = createWordSet('tomorrow tonight');
+
+const QUARTER_HOUR_ENDING = /(?:00|15|30|45)$/;
 const COMPACT_CLOCK = /^\d{3,4}$/;
 // "530" and "0800" are times; "350" and "1200" are more often temperatures and prices.
 const LIKELY_COMPACT_CLOCK = /^0|(?:15|30|45)$/;
@@ -41,11 +49,13 @@ function followsAt({ tokens, startIndex, previousWord }) {
   return getWord(tokens, startIndex - (isHedged ? 2 : 1)) === 'at';
 }
 
-/** "by 5", "moved to 4" */
+/** "by 5", "moved to 4", "at 3, make that 4" */
 function followsLoosePreposition(context) {
   const { tokens, startIndex, previousWord } = context;
   const hasPreposition =
     LOOSE_PREPOSITIONS.has(previousWord) ||
+    (getWord(tokens, startIndex - 2) === 'make' &&
+      getPrecedingWords(tokens, startIndex).includes('at')) ||
     isMovePreposition(tokens, startIndex - 1);
   // "8 by 10" is a size.
   const isDimension =
@@ -69,34 +79,46 @@ function followsAlarmWording(context, clockText) {
 
 /** "4 in the afternoon", "8 tonight", "7 tomorrow morning" */
 function precedesDayPart({ tokens, endIndex, previousWord, nextWord }) {
-  const [secondWord, thirdWord] = [
-    getWord(tokens, endIndex + 1),
-    getWord(tokens, endIndex + 2),
-  ];
-  if (
-    (nextWord === 'in' && DAY_PARTS.includes(thirdWord)) ||
-    (nextWord === 'at' && secondWord === 'night')
-  ) {
-    return true;
+  const secondWord = getWord(tokens, endIndex + 1);
+  if (nextWord === 'in' || nextWord === 'at') {
+    return DAY_PARTS.includes(
+      secondWord === 'the' ? getWord(tokens, endIndex + 2) : secondWord,
+    );
   }
-  const namesDay = nextWord === 'tomorrow' || WEEKDAYS.has(nextWord);
+  // "table for 4 tonight", "coffee 4 this morning"
+  if (
+    ['for', 'of', ','].includes(previousWord) ||
+    (nextWord === 'this' && isMoneyNoun(previousWord))
+  ) {
+    return false;
+  }
   return (
-    !['for', 'of'].includes(previousWord) &&
-    (nextWord === 'tonight' || (namesDay && DAY_PARTS.includes(secondWord)))
+    nextWord === 'tonight' ||
+    ((nextWord === 'this' || isDayWord(nextWord)) &&
+      DAY_PARTS.includes(secondWord))
   );
 }
 
 /** "dentist tomorrow 3", "Friday six thirty"; "Monday 12.50" is more likely a price. */
 function followsDay(context, clockText) {
-  const { tokens, startIndex, previousWord } = context;
+  const [dayWord, modifier] = getPrecedingWords(
+    context.tokens,
+    context.startIndex,
+    3,
+  ).filter(word => word !== ',');
   const isAfterDay =
-    LATER_DAY_WORDS.has(previousWord) ||
-    WEEKDAYS.has(previousWord) ||
-    (DAY_PARTS.includes(previousWord) &&
-      !['this', 'last'].includes(getWord(tokens, startIndex - 2)));
+    modifier !== 'last' &&
+    (isDayWord(dayWord) ||
+      (DAY_PARTS.includes(dayWord) && modifier !== 'this'));
   const isPriceLike =
-    clockText.includes('.') && !/\.(?:00|15|30|45)$/.test(clockText);
-  return isAfterDay && !isPriceLike && !precedesNoun(context);
+    clockText.includes('.') && !QUARTER_HOUR_ENDING.test(clockText);
+  // "Paid for lunch on Monday, 12" reports an amount.
+  return (
+    isAfterDay &&
+    !isPriceLike &&
+    !precedesNoun(context) &&
+    !isInPastTense(context.tokens, context.startIndex, context.endIndex)
+  );
 }
 
 function isOtherNumber(context, clockText) {
@@ -107,6 +129,10 @@ function isOtherNumber(context, clockText) {
   return (
     endsInQuantity(context) ||
     continuesInDigits ||
+    // "at Five Guys", "at 7-Eleven"
+    (previousWord === 'at' &&
+      tokens[endIndex - 1].isCapitalized &&
+      !tokens[startIndex - 1].isCapitalized) ||
     (isAlphanumeric(nextToken) && nextToken.isAttached) ||
     (COMPACT_CLOCK.test(clockText) && !LIKELY_COMPACT_CLOCK.test(clockText)) ||
     isCurrencyName(previousWord) ||
@@ -135,9 +161,12 @@ function readBareHour([clockText], context) {
   }
   // "at 3 apartments" is a count, but "Friday at 7 drinks with Sam" is a time.
   const isCertain = hasHourContext && !isPluralNoun(context.nextToken);
+  const hour = Number(clockText);
+  // "tomorrow at 15" is a 24-hour time; "at 15" alone may be an age.
+  if (hour > 12 && hour < 24 && followsAt(context)) {
+    return markWeakUnless(false, createExactClock(hour));
+  }
   return markWeakUnless(isCertain, parseClock(clockText));
 }
 
-export const BARE_HOUR_RULES = [
-  { pattern: `${CLOCK}(?: ish)?`, read: readBareHour },
-];
+export const BARE_HOUR_RULES = [{ pattern: CLOCK, read: readBareHour }];

@@ -1,8 +1,8 @@
 import { followsMoveVerb } from '../../intent/rescheduleWording';
-import { isPluralNoun } from '../../tokens/tokenQueries';
+import { getWord, isPluralNoun } from '../../tokens/tokenQueries';
 import { IDENTIFIER_WORDS } from '../../tokens/vocabulary';
 import { createWordMap, createWordSet } from '../../tokens/wordLists';
-import { MONTHS } from '../calendarWords';
+import { isDayWord, MONTHS } from '../calendarWords';
 import { markWeakUnless } from '../timeFields';
 import {
   CLOCK,
@@ -15,7 +15,12 @@ import {
 const CLOCK_PREPOSITIONS = createWordSet(
   'at by around about before after until for to from',
 );
-const NON_CLOCK_CUES = createWordSet('in of pace ratio scale odds psalm');
+const NON_CLOCK_CUES = createWordSet(
+  'in of pace ratio scale odds psalm pb pr record',
+);
+const NON_CLOCK_RANGE_CUES = createWordSet(
+  'scale count number numbers range ranges ages aged rate down grew rose',
+);
 const NAMED_HOURS = createWordMap([
   [12, 'noon lunchtime'],
   [17, 'eod'],
@@ -52,9 +57,16 @@ function readShortMeridiemClock(
   return isClock ? parseClock(clockText, meridiemLetter) : null;
 }
 
-/** "six o'clock" */
+/** "six o'clock", "6ish" */
 function readFullHour([clockText]) {
   return parseClock(clockText);
+}
+
+/** "at 1800 hours", "at 18h30" */
+function readMilitaryClock([hourText, minuteText = '0'], { previousWord }) {
+  return ['at', 'by'].includes(previousWord)
+    ? createExactClock(Number(hourText), Number(minuteText))
+    : null;
 }
 
 /** "7:45"; not "John 3:16" or "a mile in 7:45". */
@@ -84,7 +96,7 @@ function readNamedHour([twelve, name], { previousWord }) {
 
 /** "by the end of the day"; "at the end of the day" is an idiom. */
 function readEndOfDay([article], { previousWord }) {
-  return previousWord === 'at' && article
+  return ['at', 'the'].includes(previousWord) && article
     ? null
     : createExactClock(NAMED_HOURS.get('eod'));
 }
@@ -113,17 +125,22 @@ function readMinutesFromHour(
   if (unit || direction === 'past' || MINUTE_WORDS.has(amount)) {
     return result;
   }
-  return minutes % 5 === 0 && ['at', 'by'].includes(context.previousWord)
+  const opensDictation =
+    context.previousWord === '' && context.tokens[context.startIndex].isSpelled;
+  return minutes % 5 === 0 &&
+    (opensDictation || ['at', 'by'].includes(context.previousWord))
     ? result
     : null;
 }
 
 /** The British "at half seven", which is 7:30. */
 function readHalfHour([hourText], context) {
-  return CLOCK_PREPOSITIONS.has(context.previousWord) &&
-    !endsInQuantity(context)
-    ? parseClock(`${hourText}:30`)
-    : null;
+  return endsInQuantity(context)
+    ? null
+    : markWeakUnless(
+        CLOCK_PREPOSITIONS.has(context.previousWord),
+        parseClock(`${hourText}:30`),
+      );
 }
 
 /** In "11 to 1pm" the start is the last 11:00 before the end. */
@@ -149,6 +166,7 @@ function readClockRange(
   const end = parseClock(endText, meridiemLetter);
   const isOtherRange =
     MONTHS.has(previousWord) ||
+    NON_CLOCK_RANGE_CUES.has(getWord(tokens, startIndex - 2)) ||
     IDENTIFIER_WORDS.has(previousWord) ||
     (!meridiemLetter &&
       (endsInQuantity(context) ||
@@ -169,7 +187,11 @@ function readClockRange(
     Boolean(meridiemLetter) ||
     startText.includes(':') ||
     ['from', 'between', 'at'].includes(previousWord);
-  return markWeakUnless(isCertain, getRangeStart(start, end));
+  // "tomorrow 2-4" and "5 to 7 in the morning" are times; "problems 1-10 tomorrow" is not.
+  const hasDayContext = isDayWord(previousWord) || nextWord === 'in';
+  return isCertain || hasDayContext
+    ? markWeakUnless(isCertain, getRangeStart(start, end))
+    : null;
 }
 
 const MINUTE_AMOUNT = '(?:a )?(half|quarter|\\d\\d?)( minutes?| mins?)?';
@@ -179,7 +201,13 @@ const OPTIONAL_MERIDIEM = `(?: o'clock)?(?: ${MERIDIEM})?`;
 export const CLOCK_RULES = [
   { pattern: `${CLOCK}(?: o'clock)? ${MERIDIEM}`, read: readMeridiemClock },
   { pattern: `${CLOCK} ([ap])`, read: readShortMeridiemClock },
-  { pattern: `${CLOCK} o[' ]+clock`, read: readFullHour },
+  { pattern: `${CLOCK}[' ]+o[' ]+clock`, read: readFullHour },
+  { pattern: `${CLOCK} ish`, read: readFullHour },
+  {
+    pattern: '([01]\\d|2[0-3])([0-5]\\d) (?:hours|hrs)',
+    read: readMilitaryClock,
+  },
+  { pattern: '([01]?\\d|2[0-3]) h(?: ([0-5]\\d))?', read: readMilitaryClock },
   { pattern: '(\\d\\d?:[0-5]\\d)(?::\\d\\d)?', read: readColonClock },
   {
     pattern: "(12 |12:00 |12 o'clock )?(noon|midnight|lunchtime|eod)",

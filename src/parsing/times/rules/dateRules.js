@@ -17,10 +17,18 @@ import { isCalendarWord, MONTH, MONTHS, WEEKDAYS } from '../calendarWords';
 import { getStated, markWeakUnless } from '../timeFields';
 import { endsInQuantity } from './clockFormat';
 
+// Each numeric date runs all of chrono's own parsers, which is slow on Hermes.
+const MAX_NUMERIC_DATE_COUNT = 50;
+
 const DATE_CUES = createWordSet(
   'on by due until before after from starting starts expires deadline between',
 );
 const LOOSE_DATE_CUES = createWordSet("for to is it's");
+
+const RANKED_NOUNS = createWordSet(`
+  1 floor level street st avenue ave hole page row line shelf try attempt time day week lap
+  round inning grade anniversary birthday century edition
+`);
 
 const HOLIDAYS = new Map([
   ['christmas eve', { month: 12, day: 24 }],
@@ -49,7 +57,7 @@ function precedesNoun({ nextToken, nextWord }) {
   );
 }
 
-/** "March 3rd", "Feb 4, 2027"; not "ask June 3 questions". */
+/** "March 3rd", "May 6, 2027"; not "ask June 3 questions". */
 function readMonthAndDay([monthName, dayText, yearText], context) {
   const isOtherNumber =
     !yearText &&
@@ -83,24 +91,28 @@ function readDayAndMonth(
 function readDayOfMonth([article, dayText, monthSuffix], context) {
   const { tokens, endIndex, previousWord, nextWord } = context;
   const day = Number(dayText);
-  if (day < 1 || day > 31) {
+  if (day < 1 || day > 31 || RANKED_NOUNS.has(nextWord)) {
     return null;
   }
   if (monthSuffix || WEEKDAYS.has(previousWord)) {
-    return precedesNoun(context) && !article && !monthSuffix ? null : { day };
+    return { day };
   }
   if (nextWord === 'of') {
     return getWord(tokens, endIndex + 2) === 'month' ? { day } : null;
   }
-  if (precedesNoun(context) || nextWord === '1' || nextWord === 'try') {
-    return null;
+  // Things are mostly ranked from first to third: "the second one", "on the third beat".
+  const mayBeRank = day <= 3;
+  if (precedesNoun(context)) {
+    return article && !mayBeRank && DATE_CUES.has(previousWord)
+      ? { day }
+      : null;
   }
-  // "The first is better" ranks things; "the 21st is Sam's party" does not.
-  const isRank = tokens[endIndex - 1].isSpelled && day <= 3;
   const hasLooseCue =
-    LOOSE_DATE_CUES.has(previousWord) || AUXILIARY_VERBS.has(nextWord);
+    Boolean(article) &&
+    (LOOSE_DATE_CUES.has(previousWord) || AUXILIARY_VERBS.has(nextWord));
+  const isSpokenRank = mayBeRank && tokens[endIndex - 1].isSpelled;
   return markWeakUnless(
-    DATE_CUES.has(previousWord) || (Boolean(article) && hasLooseCue && !isRank),
+    DATE_CUES.has(previousWord) || (hasLooseCue && !isSpokenRank),
     { day },
   );
 }
@@ -110,7 +122,8 @@ function readNumericDate([dateText], context) {
   const { previousWord, now, isDayFirst } = context;
   const hasYear = dateText.split(/\D/).length === 3;
   const isFraction =
-    !hasYear && (endsInQuantity(context) || dateText === '24/7');
+    !hasYear &&
+    (endsInQuantity(context) || dateText === '24/7' || previousWord === 'a');
   if (
     isFraction ||
     IDENTIFIER_WORDS.has(previousWord) ||
@@ -165,10 +178,12 @@ export const DATE_RULES = [
   {
     pattern: '([0-3]?\\d/[0-3]?\\d)(?:-\\d\\d?/\\d\\d?)?',
     read: readNumericDate,
+    maxMatchCount: MAX_NUMERIC_DATE_COUNT,
   },
   {
     pattern: '(\\d{1,4}[-/]\\d\\d?[-/]\\d{1,4}|\\d\\d?\\.\\d\\d?\\.\\d{4})',
     read: readNumericDate,
+    maxMatchCount: MAX_NUMERIC_DATE_COUNT,
   },
   {
     pattern: `(${[...HOLIDAYS.keys()].join('|')})(?: day)?`,

@@ -46,7 +46,12 @@ function getOffsetComponents(now, duration) {
 /** "in half an hour", "three days from now", "two weeks ago"; not "for 30 minutes". */
 function readOffset(_groups, { tokens, startIndex, now }) {
   const length = readDuration(tokens, startIndex);
-  if (!length) {
+  // A capitalized "Days" belongs to a title: "28 Days Later".
+  if (
+    !length ||
+    (tokens[length.endIndex - 1].isCapitalized &&
+      tokens[length.endIndex - 1].word === 'days')
+  ) {
     return null;
   }
   const suffix = matchSuffix(tokens, length.endIndex);
@@ -76,5 +81,8 @@ function readOffset(_groups, { tokens, startIndex, now }) {
 }
 
 export const OFFSET_RULES = [
-  { pattern: '[\\d./]+|an?|another|half|quarter|couple|½', read: readOffset },
+  {
+    pattern: '\\d[-\\d./]*|an?|another|half|quarter|couple|½',
+    read: readOffset,
+  },
 ];

@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
-import { getWord, isContentWord, isNumber } from '../../tokens/tokenQueries';
+import { getWord, isContentWord } from '../../tokens/tokenQueries';
 import { DETERMINERS } from '../../tokens/vocabulary';
 import { createWordMap, createWordSet } from '../../tokens/wordLists';
 import { TASK_VERBS } from '../../intent/taskWording';
-import { DAY_PART, isCalendarWord, WEEKDAY, WEEKDAYS } from '../calendarWords';
+import { DAY_PART, WEEKDAY, WEEKDAYS } from '../calendarWords';
 import { getDayComponents, markWeakUnless, TAGS } from '../timeFields';
 
 const DAY_OFFSETS = createWordMap([
@@ -57,19 +57,12 @@ function readPartOfNamedDay([modifier, dayPart], { now, previousWord }) {
   return createRelativeDay(now, modifier === 'last' ? -1 : 0, [dayPart]);
 }
 
-/** "in the morning", "Friday night"; not "a night light" or "movie night". */
+/** "in the morning", "Friday night"; not "a night light". */
 function readDayPart(
   [preposition, dayPart],
-  { tokens, startIndex, nextToken, nextWord },
+  { previousWord, nextToken, nextWord },
 ) {
-  const previous = tokens[startIndex - 1];
-  const endsCompound =
-    !preposition &&
-    isContentWord(previous) &&
-    !isNumber(previous) &&
-    !isCalendarWord(previous.word) &&
-    dayPart === 'night';
-  if (endsCompound || previous?.word === 'good') {
+  if (previousWord === 'good') {
     return null;
   }
   const startsCompound =

@@ -1,0 +1,20 @@
+import { parseText } from '../testHelpers';
+
+test.each([
+  'plumber moved to Friday at 4',
+  'push the vet to 5pm',
+  'make it Friday instead',
+  'Friday instead of Thursday',
+  'the vet is now at 4',
+])('rescheduling wording: %j', text => {
+  expect(parseText(text).isReschedule).toBe(true);
+});
+
+test.each([
+  'plumber on Friday at 4',
+  'move the sofa to the garage tomorrow',
+  'use oat milk instead of cream tomorrow',
+  'Ana moved to Leeds',
+])('no rescheduling wording: %j', text => {
+  expect(parseText(text).isReschedule).toBe(false);
+});

@@ -1,0 +1,27 @@
+import { parseText } from '../testHelpers';
+
+test.each([
+  ['taxi, 45', ['Taxi']],
+  ['gave Ana $30 for the cake', ['Cake']],
+  ['um, so I spent like 45 bucks at the pharmacy', ['Pharmacy']],
+  ['bought milk, eggs and bread, 14.20', ['Milk, eggs and bread']],
+  ['bought an iPad for $300 yesterday', ['iPad']],
+])('the label says what the money was for: %j', (text, expected) => {
+  expect(parseText(text).money.map(entry => entry.label)).toEqual(expected);
+});
+
+test.each([
+  ['paid 40', ['Expense']],
+  ['earned 40', ['Income']],
+])('an entry with no topic is labelled by its sign: %j', (text, expected) => {
+  expect(parseText(text).money.map(entry => entry.label)).toEqual(expected);
+});
+
+test('a label is at most 40 characters', () => {
+  const text =
+    'spent 40 on extraordinarily uncomfortable waterproof mountaineering socks';
+
+  expect(parseText(text).money[0].label).toBe(
+    'Extraordinarily uncomfortable waterproo…',
+  );
+});

@@ -1,0 +1,312 @@
+import { createTestServices } from '../../../test/helpers/createTestServices';
+import { createNote } from '../../../test/helpers/notes';
+
+/** With AI off, each text becomes one note, titled with its first 60 characters. */
+async function createServicesWithNotes(texts) {
+  const services = await createTestServices({ settings: { aiEnabled: false } });
+  for (const text of texts) {
+    await createNote(services, [text]);
+  }
+  return services;
+}
+
+async function createTitledNote(services, { title, summary = '', texts }) {
+  const note = await createNote(services, texts);
+  await services.notes.updateHeading(note.id, { title, summary });
+  return note;
+}
+
+async function searchTitles(services, query, options) {
+  const results = await services.search.searchNotes({ query, ...options });
+  return results.map(({ note }) => note.title);
+}
+
+const formatSegments = segments =>
+  segments.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
+
+describe('queries', () => {
+  let services;
+
+  beforeAll(async () => {
+    services = await createServicesWithNotes([
+      'Call the plumber about the tap',
+      'What did I say to Sam about the party',
+      'Lunch with André',
+      'Søren flies to Łódź',
+      'The vet is on +1 555 0100 123',
+      'Garage 02079460958',
+      '明天去北京开会',
+      '東京でラーメンを食べる',
+      'Позвонить маме',
+      'Tickets for The Who',
+      'Rates rose 5%',
+      'Rename it to final_draft',
+      'Watch “Dune” again',
+      'Ask O’Brien',
+      'Spare batteries',
+      'Cut a spare key',
+      'Thank-you note for Ana',
+      'Pizza night 🍕',
+    ]);
+  });
+
+  test.each([
+    [
+      'a spoken question',
+      'what did I say about the plumber?',
+      'Call the plumber about the tap',
+    ],
+    ['a missing letter', 'plumbr', 'Call the plumber about the tap'],
+    ['an extra letter', 'plummber', 'Call the plumber about the tap'],
+    ['a wrong letter', 'plamber', 'Call the plumber about the tap'],
+    ['transposed letters', 'plubmer', 'Call the plumber about the tap'],
+    ['a wrong first letter', 'blumber', 'Call the plumber about the tap'],
+    [
+      'another word with the same stem',
+      'plumbing',
+      'Call the plumber about the tap',
+    ],
+    ['a prefix', 'plu', 'Call the plumber about the tap'],
+    ['uppercase', 'PLUMBER', 'Call the plumber about the tap'],
+    ['a quoted word', '"plumber"', 'Call the plumber about the tap'],
+    ['an omitted accent', 'andre', 'Lunch with André'],
+    ['a decomposed accent', 'Andre\u0301', 'Lunch with André'],
+    ['o for ø', 'soren', 'Søren flies to Łódź'],
+    ['l for ł', 'lodz', 'Søren flies to Łódź'],
+    ['one group of a phone number', '0100', 'The vet is on +1 555 0100 123'],
+    [
+      'digits across the groups of a phone number',
+      '5550100',
+      'The vet is on +1 555 0100 123',
+    ],
+    ['the end of an ungrouped phone number', '0958', 'Garage 02079460958'],
+    ['a Chinese word', '北京', '明天去北京开会'],
+    ['the last character of a Chinese sentence', '会', '明天去北京开会'],
+    ['a Japanese word', 'ラーメン', '東京でラーメンを食べる'],
+    ['a Cyrillic prefix', 'позвон', 'Позвонить маме'],
+    ['only stop words', 'the who', 'Tickets for The Who'],
+    ['only stop words, as dictated', 'The Who.', 'Tickets for The Who'],
+    ['only a filler word', 'note', 'Thank-you note for Ana'],
+    ['a percent sign', '%', 'Rates rose 5%'],
+    ['an underscore', '_', 'Rename it to final_draft'],
+    ['a double quote', '"', 'Watch “Dune” again'],
+    ['a single quote', "'", 'Ask O’Brien'],
+    ['an omitted apostrophe', 'obrien', 'Ask O’Brien'],
+    ['the singular of a plural', 'battery', 'Spare batteries'],
+    ['the plural of a singular', 'keys', 'Cut a spare key'],
+    ['an emoji', '🍕', 'Pizza night 🍕'],
+  ])('%s finds only its note: %s', async (_kind, query, expectedTitle) => {
+    expect(await searchTitles(services, query)).toEqual([expectedTitle]);
+  });
+
+  test.each([
+    '',
+    '   ',
+    'zeppelin',
+    '5550199',
+    '*',
+    '?',
+    '[',
+    '\\',
+    '\0',
+    '\ud83c',
+    "'; DROP TABLE x; --",
+  ])('%j finds nothing', async query => {
+    expect(await searchTitles(services, query)).toEqual([]);
+  });
+
+  test('a pasted paragraph is searched by its first words', async () => {
+    const unknownWords = Array.from({ length: 2000 }, (_value, index) =>
+      'z'.repeat(4 + (index % 40)),
+    );
+
+    expect(
+      await searchTitles(services, `plumber ${unknownWords.join(' ')}`),
+    ).toEqual(['Call the plumber about the tap']);
+  });
+});
+
+describe('ranking', () => {
+  test('a match in the title ranks above the summary, and the summary above a sentence', async () => {
+    const services = await createServicesWithNotes([]);
+    await createTitledNote(services, { title: 'Boiler', texts: ['One'] });
+    await createTitledNote(services, {
+      title: 'In summary',
+      summary: 'The boiler',
+      texts: ['Two'],
+    });
+    await createTitledNote(services, {
+      title: 'In sentence',
+      texts: ['The boiler'],
+    });
+
+    expect(await searchTitles(services, 'boiler')).toEqual([
+      'Boiler',
+      'In summary',
+      'In sentence',
+    ]);
+  });
+
+  test('a note with every word ranks above a title with one of them', async () => {
+    const services = await createServicesWithNotes([]);
+    await createTitledNote(services, {
+      title: 'Errands',
+      texts: ['Get food for the cat'],
+    });
+    await createNote(services, ['Cat sitter']);
+
+    expect(await searchTitles(services, 'cat food')).toEqual([
+      'Errands',
+      'Cat sitter',
+    ]);
+  });
+
+  test('a rare word ranks above a common one', async () => {
+    const services = await createServicesWithNotes([
+      'Saffron rice',
+      'Buy milk',
+      'Buy soap',
+      'Buy stamps',
+    ]);
+
+    const [firstTitle] = await searchTitles(services, 'buy saffron');
+
+    expect(firstTitle).toBe('Saffron rice');
+  });
+
+  test('a whole word ranks above a longer word that starts with it', async () => {
+    const services = await createServicesWithNotes(['Wash the car', 'Carpet']);
+
+    expect(await searchTitles(services, 'car')).toEqual([
+      'Wash the car',
+      'Carpet',
+    ]);
+  });
+
+  test('among equal scores the closest title comes first', async () => {
+    const services = await createServicesWithNotes([
+      'Cat food',
+      'Food bowl for the old cat',
+    ]);
+
+    expect(await searchTitles(services, 'cat food')).toEqual([
+      'Cat food',
+      'Food bowl for the old cat',
+    ]);
+  });
+});
+
+describe.each([
+  ['a word', 'budget'],
+  ['a stop word', 'the'],
+])('scope of %s', (_kind, query) => {
+  test('notebookId limits the results to that notebook', async () => {
+    const services = await createServicesWithNotes(['The holiday budget']);
+    const note = await createNote(services, ['The team budget']);
+    await services.notes.moveNote(note.id, 'work');
+
+    expect(await searchTitles(services, query, { notebookId: 'work' })).toEqual(
+      ['The team budget'],
+    );
+  });
+
+  test('consecutive pages hold every match once', async () => {
+    const titles = Array.from(
+      { length: 25 },
+      (_value, index) => `The budget v${index}`,
+    );
+    const services = await createServicesWithNotes(titles);
+
+    const firstPage = await searchTitles(services, query);
+    const secondPage = await searchTitles(services, query, {
+      offset: firstPage.length,
+    });
+
+    expect(firstPage).toHaveLength(20);
+    expect([...firstPage, ...secondPage].sort()).toEqual(titles.sort());
+  });
+});
+
+describe('highlights', () => {
+  test.each([
+    ['miso', 'Miso’s left eye', '[Miso]’s left eye'],
+    ['andre lunch', 'Lunch with André', '[Lunch] with [André]'],
+    ['plumbr', 'Call the plumber', 'Call the [plumber]'],
+    ['5550100', 'Vet 555 0100 123 today', 'Vet [555 0100 123] today'],
+    ['ラーメン', '東京でラーメンを食べる', '東京で[ラーメン]を食べる'],
+    ['it', 'Edit it', 'Edit [it]'],
+    ['%', 'Up 5%', 'Up 5[%]'],
+  ])('"%s" in the title "%s" gives %s', async (query, title, expected) => {
+    const services = await createServicesWithNotes([title]);
+
+    const [result] = await services.search.searchNotes({ query });
+
+    expect(formatSegments(result.titleSegments)).toBe(expected);
+  });
+});
+
+describe('snippets', () => {
+  async function getSnippet(note, query) {
+    const services = await createServicesWithNotes([]);
+    await createTitledNote(services, note);
+    const [{ snippet }] = await services.search.searchNotes({ query });
+    return {
+      text: formatSegments(snippet.segments),
+      isUtterance: snippet.isUtterance,
+    };
+  }
+
+  test('a word deep in a long note is shown with the words around it', async () => {
+    const filler = 'We talked for a while. '.repeat(80);
+    const note = {
+      title: 'Visit',
+      texts: [`${filler}The stopcock is under the sink. ${filler}`],
+    };
+
+    expect(await getSnippet(note, 'stopcock')).toEqual({
+      text: '…talked for a while. The [stopcock] is under the sink. We talked for a…',
+      isUtterance: true,
+    });
+  });
+
+  test('a matching summary is preferred to a sentence', async () => {
+    const note = {
+      title: 'Salmon',
+      summary: 'Glaze with miso.',
+      texts: ['Salmon with miso'],
+    };
+
+    expect(await getSnippet(note, 'miso')).toEqual({
+      text: 'Glaze with [miso].',
+      isUtterance: false,
+    });
+  });
+
+  test('the sentence with the most words of the query is chosen', async () => {
+    const note = {
+      title: 'Vet',
+      texts: ['The cat is ill', 'New cat food helps'],
+    };
+
+    expect(await getSnippet(note, 'cat food')).toMatchObject({
+      text: 'New [cat] [food] helps',
+    });
+  });
+
+  test('a sentence that repeats the title is not shown', async () => {
+    const note = { title: 'Buy cat food', texts: ['buy cat food.'] };
+
+    expect(await getSnippet(note, 'cat')).toMatchObject({ text: '' });
+  });
+
+  test('a cut never splits an emoji', async () => {
+    const note = {
+      title: 'Party',
+      texts: [`${'🎉'.repeat(40)}-cake${'🎉'.repeat(40)}`],
+    };
+
+    expect(await getSnippet(note, 'cake')).toMatchObject({
+      text: `…${'🎉'.repeat(12)}-[cake]${'🎉'.repeat(21)}…`,
+    });
+  });
+});

@@ -1,0 +1,45 @@
+import { noteTermRepository } from '../../database/repositories/noteTermRepository';
+import { extractTerms } from './extractTerms';
+
+const FIELD_WEIGHTS = { utterance: 2, summary: 3, title: 4 };
+
+/** Maps each of the note's terms to the weight of the highest field that holds it. */
+function computeTermWeights({ title, summary, utterances }) {
+  // In ascending weight, so that a higher field overwrites a lower one.
+  const fields = [
+    ...utterances.map(({ text }) => [text, FIELD_WEIGHTS.utterance]),
+    [summary, FIELD_WEIGHTS.summary],
+    [title, FIELD_WEIGHTS.title],
+  ];
+  return new Map(
+    fields.flatMap(([text, weight]) =>
+      extractTerms(text).map(({ term }) => [term, weight]),
+    ),
+  );
+}
+
+/**
+ * Makes the term table match a note's text, writing only the terms that changed.
+ *
+ * @param {{id: string, title: string, summary: string, utterances: {text: string}[]}} note
+ */
+export async function indexNote(transaction, note) {
+  const weights = computeTermWeights(note);
+  const storedRows = await noteTermRepository.listByNote(transaction, note.id);
+  const storedWeights = new Map(
+    storedRows.map(({ term, weight }) => [term, weight]),
+  );
+  const isChanged = term => weights.get(term) !== storedWeights.get(term);
+
+  await noteTermRepository.deleteTerms(
+    transaction,
+    note.id,
+    [...storedWeights.keys()].filter(isChanged),
+  );
+  await noteTermRepository.insertAll(
+    transaction,
+    [...weights.keys()]
+      .filter(isChanged)
+      .map(term => ({ term, noteId: note.id, weight: weights.get(term) })),
+  );
+}

@@ -14,7 +14,7 @@ import { hasCurrency, isLikelyCount, readAmount } from './readAmount';
 // More than anyone dictates in one note; it bounds the rows that a paste creates.
 const MAX_AMOUNT_COUNT = 50;
 
-/** Dictation often writes a pause as a period: "Groceries. 86.20." */
+/** Dictation often writes a pause as a period: "Haircut. 32.50." */
 function joinLoneAmounts(tokens, currency) {
   return tokens.map((token, index) => {
     const amount =

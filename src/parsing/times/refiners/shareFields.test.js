@@ -13,13 +13,10 @@ test.each([
 
 test.each([
   [
-    'call Ana at 5 and pay rent on Friday',
+    'call Ana at 5 and pay tax on Friday',
     ['2027-01-13 17:00', '2027-01-15 09:00'],
   ],
-  [
-    'Pay rent Friday. Dentist at 3pm.',
-    ['2027-01-15 09:00', '2027-01-13 15:00'],
-  ],
+  ['Pay tax Friday. Dentist at 3pm.', ['2027-01-15 09:00', '2027-01-13 15:00']],
 ])('separate tasks keep their own times: %j', (text, expected) => {
   expect(getDueTimes(text)).toEqual(expected);
 });

@@ -30,7 +30,7 @@ test.each([
 });
 
 test.each([
-  'the fern needs less sun',
+  'basil likes full sun',
   'we sat outside',
   'good morning',
   'order night cream',

@@ -1,0 +1,59 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { Touchable } from '../../components/common/Touchable';
+import { HEADING_MARGIN, MIN_TOUCH_SIZE } from '../../theme/layout';
+import { HeadingSheet } from './HeadingSheet';
+
+/** The title and summary, which open their edit sheet when pressed. */
+export function NoteHeading({ note }) {
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <Touchable
+        accessibilityLabel={[note.title, note.summary]
+          .filter(Boolean)
+          .join(', ')}
+        accessibilityHint="Edits the title and summary"
+        onPress={() => setIsEditing(true)}
+        style={styles.heading}
+      >
+        <View style={styles.titleRow}>
+          <AppText
+            variant="title1"
+            color={note.isDone ? 'textSecondary' : 'textPrimary'}
+            style={[styles.title, note.isDone && styles.doneTitle]}
+          >
+            {note.title}
+          </AppText>
+          <View style={styles.icon}>
+            <Icon icon={Pencil} color="textSecondary" size={18} />
+          </View>
+        </View>
+        {note.summary !== '' && (
+          <AppText variant="bodyLarge" color="textSecondary">
+            {note.summary}
+          </AppText>
+        )}
+      </Touchable>
+      {isEditing && (
+        <HeadingSheet note={note} onClose={() => setIsEditing(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    gap: 4,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: HEADING_MARGIN,
+    paddingTop: 18,
+  },
+  titleRow: { flexDirection: 'row', gap: 12 },
+  title: { flex: 1 },
+  doneTitle: { textDecorationLine: 'line-through' },
+  icon: { paddingTop: 8 },
+});

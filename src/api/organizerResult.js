@@ -8,7 +8,7 @@ import { sanitizeLine, truncateText } from '../utils/text';
 import { OrganizerError } from './OrganizerError';
 
 /** A schema for one line of an organizer's text, which is shortened rather than refused. */
-export const createLineSchema = maxLength =>
+const createLineSchema = maxLength =>
   z.string().transform(text => truncateText(sanitizeLine(text), maxLength));
 
 export const organizeResultSchema = z.object({
@@ -27,11 +27,27 @@ export const organizeResultSchema = z.object({
   places: z.array(z.string().transform(sanitizeLine)),
 });
 
+/** About three lines of a Review section. */
+export const MAX_REMARK_LENGTH = 160;
+
+const remarkSchema = createLineSchema(MAX_REMARK_LENGTH);
+
+export const reviewResultSchema = z.object({
+  focus: remarkSchema,
+  overdue: remarkSchema,
+  spending: remarkSchema,
+  nextStep: remarkSchema,
+});
+
 /** Returns an organizer's untrusted `result` in the shape of `schema`, or throws "malformed". */
 export function validateOrganizerResult(schema, result) {
   const { success, data, error } = schema.safeParse(result);
   if (!success) {
-    throw new OrganizerError('malformed', error);
+    // Zod's own error quotes the received values, which can repeat note text.
+    const issues = error.issues.map(
+      ({ code, path }) => `${code} at "${path.join('.')}"`,
+    );
+    throw new OrganizerError('malformed', new Error(issues.join(', ')));
   }
   return data;
 }

@@ -5,8 +5,20 @@ export const ORGANIZER_FAILURE_MESSAGES = {
     'The server took too long to answer. Try again, or use a faster model.',
   unreachable: 'The server couldn’t be reached. Check its address in Settings.',
   notConfigured: 'No server is set up yet. Add its address in Settings.',
+  invalidAddress: 'The server’s address should look like ai.example.com.',
+  insecureAddress:
+    'The server’s address must start with https://, so that your notes stay private.',
+  redirected:
+    'The server’s address leads on to another one. Enter that address instead.',
+  notFound:
+    'The server doesn’t know this address or model. Check both in Settings.',
   unauthorized: 'The server didn’t accept your key. Check it in Settings.',
   rateLimited: 'The server is busy. Try again in a minute.',
+  unavailable: 'The server isn’t ready yet. Try again in a minute.',
+  tooLarge:
+    'This is more text than the server takes. Raise its context size, or organize on this phone.',
+  badRequest:
+    'The server turned the request down. Check the model’s name, and that the server is up to date.',
   serverError:
     'The server had a problem. Check that it’s running, then try again.',
   refused: 'The AI declined to answer. Try organizing on this phone instead.',

@@ -18,6 +18,15 @@ const APPOINTMENT_LEAD_IN = /^(?:i|we)(?: have|['’]ve got) an? (?!lot|few)/i;
 const LIST_REQUEST =
   /\b(?:add|added|put) (?:.+ )?(?:to|on) (?:the |my |our )?((?:\w+ ){0,2})list\b(?! of)/i;
 
+/** An amount after the first sentence, or beside a reminder, is only a detail. */
+function isMainlyMoney({ money, reminders }, content) {
+  if (money.length === 0 || reminders.length > 0) {
+    return false;
+  }
+  const [textBeforeAmount] = content.split(money[0].raw);
+  return !/ \w{3,}[.!?]\s+\w/.test(textBeforeAmount);
+}
+
 function extractContent(text, hasReminder) {
   const fluentText = removeHesitations(text);
   const content = hasReminder
@@ -36,6 +45,7 @@ function extractContent(text, hasReminder) {
  * - `listName`: "shopping" in "add tea to the shopping list", '' for "the list", or null;
  * - `text`: the opening without its notebook request;
  * - `content`: `text` without hesitations, request wording and reminder times;
+ * - `isMoneyNote`: whether its point is money paid or received;
  * - `isForeign`: whether it is in another language, which leaves `content` as it was.
  */
 export function analyzeNote(fullText, { notebookNames, capturedAt, model }) {
@@ -53,5 +63,6 @@ export function analyzeNote(fullText, { notebookNames, capturedAt, model }) {
     text,
     content,
     isForeign,
+    isMoneyNote: isMainlyMoney(parsed, content),
   };
 }

@@ -1,8 +1,12 @@
+import { stem } from 'porter2';
 import { selectTopicWords } from '../wording/words';
 import { extractFeatures } from './extractFeatures';
 import { decodeWeight } from './quantization';
 import { openRowTable } from './rowTable';
 import { computeDotProduct } from './wordVectors';
+
+/** The longest training examples; scores summed over more words are overconfident. */
+const MAX_WORD_COUNT = 40;
 
 export function computeSoftmax(scores) {
   const maxScore = Math.max(...scores);
@@ -11,24 +15,38 @@ export function computeSoftmax(scores) {
   return exponentials.map(value => value / total);
 }
 
-/** Returns `classifyWords(words)`, which ranks the built-in notebooks as `{notebook, probability}`. */
+/** Opens the trained `weights` of the softmax classifier over built-in notebooks. */
 export function createClassifier(weights, wordVectors) {
   const findFeatureRow = openRowTable(weights.features);
+  const findKeywordRow = openRowTable(weights.keywords);
 
-  return function classifyWords(words) {
+  /** Returns the most probable `{notebook, probability}` for a note's lowercase `words`. */
+  function classifyWords(allWords) {
+    const words = allWords.slice(0, MAX_WORD_COUNT);
     const vector = wordVectors.embedWords(selectTopicWords(words));
-    const rows = extractFeatures(words).map(findFeatureRow).filter(Boolean);
+    const rows = extractFeatures(words, findKeywordRow)
+      .map(findFeatureRow)
+      .filter(Boolean);
     const scores = weights.vectorWeights.map(
       (vectorWeights, index) =>
         computeDotProduct(vectorWeights, vector) +
         weights.featureScale *
           rows.reduce((sum, row) => sum + decodeWeight(row, index), 0),
     );
-    return computeSoftmax(scores)
-      .map((probability, index) => ({
-        notebook: weights.notebooks[index],
-        probability,
-      }))
-      .sort((left, right) => right.probability - left.probability);
-  };
+    const probabilities = computeSoftmax(scores);
+    const probability = Math.max(...probabilities);
+    return {
+      notebook: weights.notebooks[probabilities.indexOf(probability)],
+      probability,
+    };
+  }
+
+  function isKnownWord(word) {
+    return (
+      wordVectors.hasWord(word) ||
+      findFeatureRow(`T${stem(word)}`) !== undefined
+    );
+  }
+
+  return { classifyWords, isKnownWord };
 }

@@ -1,8 +1,10 @@
-import { computeDotProduct } from '../classifier/wordVectors';
+import { stem } from 'porter2';
+import { groupBy } from '../../utils/collections';
+import { computeDotProduct, normalizeVector } from '../classifier/wordVectors';
 import { createListCache } from '../createListCache';
 import { isTaskVerb } from '../wording/actions';
 import { removeRequestWording } from '../wording/removeRequestWording';
-import { selectTopicWords, splitWords, stemWords } from '../wording/words';
+import { selectTopicWords, splitWords } from '../wording/words';
 
 /** Bounds the first call, which reads up to 300 moved notes. */
 const EXAMPLE_EXCERPT_LENGTH = 160;
@@ -10,70 +12,78 @@ const EXAMPLE_EXCERPT_LENGTH = 160;
 /** The nearest example of a notebook counts most, and the next two corroborate it. */
 const NEIGHBOR_WEIGHTS = [1, 0.5, 0.25];
 
-/** Unrelated everyday notes reach about this cosine similarity. */
-const BASELINE_VECTOR_SIMILARITY = 0.2;
+/** Each doubling of a notebook's examples makes a chance likeness more probable. */
+const CHANCE_PENALTY = 0.03;
 
+/** Among hundreds of notes, unrelated ones reach about this cosine similarity. */
+const BASELINE_VECTOR_SIMILARITY = 0.35;
+
+/** The verb is left out: moving "book the florist" says nothing about "book the dentist". */
 function describeText(text, model) {
   const words = splitWords(
     removeRequestWording(text.slice(0, EXAMPLE_EXCERPT_LENGTH)),
   );
   const hasLeadingVerb = words.length > 1 && isTaskVerb(words[0]);
   const topicWords = selectTopicWords(words.slice(hasLeadingVerb ? 1 : 0));
+  const raritiesByStem = new Map(
+    topicWords.map(word => [stem(word), model.getRarity(word)]),
+  );
   return {
-    stems: [...new Set(stemWords(topicWords))],
+    stems: [...raritiesByStem.keys()],
+    stemWeights: normalizeVector([...raritiesByStem.values()]),
     vector: model.embedWords(topicWords),
   };
 }
 
-/** Returns 0 for unrelated notes and 1 for notes with the same topic words. */
+/** Averages shared words and shared meaning: 0 for unrelated notes, 1 for the same topic words. */
 function computeSimilarity(left, right) {
-  const sharedCount = left.stems.filter(stem =>
-    right.stems.includes(stem),
-  ).length;
-  const wordSimilarity =
-    sharedCount / (Math.sqrt(left.stems.length * right.stems.length) || 1);
+  const wordSimilarity = computeDotProduct(
+    right.stemWeights,
+    right.stems.map(other => left.stemWeights[left.stems.indexOf(other)] ?? 0),
+  );
   const vectorSimilarity =
     (computeDotProduct(left.vector, right.vector) -
       BASELINE_VECTOR_SIMILARITY) /
     (1 - BASELINE_VECTOR_SIMILARITY);
-  return Math.max(wordSimilarity, vectorSimilarity);
+  return (wordSimilarity + Math.max(0, vectorSimilarity)) / 2;
 }
 
-function sumNearestSimilarities(similarities) {
-  const nearest = [...similarities].sort((left, right) => right - left);
-  return NEIGHBOR_WEIGHTS.reduce(
-    (sum, weight, index) => sum + weight * (nearest[index] ?? 0),
-    0,
+function scoreNotebook(neighbors) {
+  const nearest = [...neighbors].sort(
+    (left, right) => right.similarity - left.similarity,
   );
+  const similaritySum = computeDotProduct(
+    nearest
+      .slice(0, NEIGHBOR_WEIGHTS.length)
+      .map(({ similarity }) => similarity),
+    NEIGHBOR_WEIGHTS,
+  );
+  return {
+    example: nearest[0].example,
+    score: similaritySum - CHANCE_PENALTY * Math.log2(neighbors.length),
+  };
 }
 
 /**
- * Returns `findNearestNotebook(text, filingExamples)`, which gives the
- * `{notebook, score}` whose moved notes are most like `text`.
+ * Returns `findNearestExample(text, filingExamples)`. It gives the `score` of the
+ * notebook whose moved notes are most like `text`, and the nearest `example` in it.
  */
 export function createFilingLearner(model) {
   const describeExamples = createListCache(text => describeText(text, model));
 
-  return function findNearestNotebook(text, filingExamples) {
+  return function findNearestExample(text, filingExamples) {
     const description = describeText(text, model);
-    const examples = describeExamples(
+    const neighbors = describeExamples(
       filingExamples.map(example => example.text),
-    );
-    const similaritiesByNotebook = new Map(
-      filingExamples.map(({ notebook }) => [notebook, []]),
-    );
-    filingExamples.forEach(({ notebook }, index) =>
-      similaritiesByNotebook
-        .get(notebook)
-        .push(computeSimilarity(description, examples[index])),
-    );
-    return [...similaritiesByNotebook]
-      .map(([notebook, similarities]) => ({
-        notebook,
-        score: sumNearestSimilarities(similarities),
-      }))
+    ).map((other, index) => ({
+      example: filingExamples[index],
+      similarity: computeSimilarity(description, other),
+    }));
+    // Groups keep the order of the examples, so the newest move wins a tie.
+    return [...groupBy(neighbors, ({ example }) => example.notebook).values()]
+      .map(scoreNotebook)
       .reduce((best, other) => (other.score > best.score ? other : best), {
-        notebook: null,
+        example: null,
         score: 0,
       });
   };

@@ -6,10 +6,13 @@ import { createFilingLearner } from './createFilingLearner';
 const MIN_FILING_PROBABILITY = 0.4;
 
 /** The score that moved notes need to file a note that the classifier is unsure of. */
-const MIN_LEARNED_SCORE = 0.45;
+const MIN_LEARNED_SCORE = 0.22;
 
 /** What they need on top of that to overrule a classifier that is certain. */
 const OVERRULE_MARGIN = 0.2;
+
+/** At this score a moved note has the same topic words as the new one. */
+const SAME_TOPIC_SCORE = 0.9;
 
 const BUILT_IN_NAMES = new Set(Object.values(NOTEBOOK_NAMES));
 
@@ -25,15 +28,38 @@ function findMentionedNotebook(words, notebookNames) {
 }
 
 function predictNotebook(note, words, model) {
-  if (note.money.length > 0) {
+  if (note.isMoneyNote) {
     return { notebook: NOTEBOOK_NAMES.expenses, probability: 1 };
   }
-  return model.classifyWords(words)[0];
+  const { notebook, probability } = model.classifyWords(words);
+  const isConfident =
+    probability >= MIN_FILING_PROBABILITY && selectTopicWords(words).length > 0;
+  return {
+    notebook: isConfident ? notebook : NOTEBOOK_NAMES.inbox,
+    probability,
+  };
+}
+
+/**
+ * A move to a built-in notebook corrects one mistake of the classifier, so it
+ * overrules a confident prediction only where the same mistake recurs.
+ */
+function followsExample({ example, score }, prediction, model) {
+  if (score < MIN_LEARNED_SCORE + OVERRULE_MARGIN * prediction.probability) {
+    return false;
+  }
+  return (
+    !BUILT_IN_NAMES.has(example.notebook) ||
+    score >= SAME_TOPIC_SCORE ||
+    prediction.notebook === NOTEBOOK_NAMES.inbox ||
+    prediction.notebook ===
+      model.classifyWords(splitWords(example.text)).notebook
+  );
 }
 
 /** Returns `chooseNotebook(note, notebookNames, filingExamples)`, for a note from `analyzeNote`. */
 export function createNotebookChooser(model) {
-  const findNearestNotebook = createFilingLearner(model);
+  const findNearestExample = createFilingLearner(model);
 
   return function chooseNotebook(note, notebookNames, filingExamples) {
     const words = splitWords(note.content);
@@ -45,18 +71,13 @@ export function createNotebookChooser(model) {
     if (note.isForeign) {
       return NOTEBOOK_NAMES.inbox;
     }
-    const { notebook, probability } = predictNotebook(note, words, model);
-    const learned = findNearestNotebook(
+    const prediction = predictNotebook(note, words, model);
+    const nearest = findNearestExample(
       note.content,
-      filingExamples.filter(example =>
-        notebookNames.includes(example.notebook),
-      ),
+      filingExamples.filter(({ notebook }) => notebookNames.includes(notebook)),
     );
-    if (learned.score >= MIN_LEARNED_SCORE + OVERRULE_MARGIN * probability) {
-      return learned.notebook;
-    }
-    return probability >= MIN_FILING_PROBABILITY
-      ? notebook
-      : NOTEBOOK_NAMES.inbox;
+    return followsExample(nearest, prediction, model)
+      ? nearest.example.notebook
+      : prediction.notebook;
   };
 }

@@ -1,5 +1,6 @@
+import { createWordSet } from '../../parsing/tokens/wordLists';
 import { getAction } from '../wording/actions';
-import { MONTHS, WEEKDAYS, createWordSet } from '../wording/words';
+import { MONTHS, WEEKDAYS } from '../wording/words';
 import { CONTRAST_TERMS, OPTIONAL_TERMS } from './terms';
 
 const SEPARATION_WORDS = createWordSet('another separate different');

@@ -1,5 +1,5 @@
+import { createWordSet } from '../../parsing/tokens/wordLists';
 import { getAction, isContactVerb } from '../wording/actions';
-import { createWordSet } from '../wording/words';
 import { hasConflict } from './conflicts';
 import { BROAD_TERMS, OPTIONAL_TERMS, getTerm } from './terms';
 

@@ -1,6 +1,6 @@
 import { getAction } from '../wording/actions';
+import { PREDICATE_VERBS } from '../wording/grammarWords';
 import {
-  PREDICATE_VERBS,
   STOP_WORDS,
   TIME_WORDS,
   normalizeCase,

@@ -1,5 +1,6 @@
 import { stem } from 'porter2';
-import { createWordSet, stemWords } from '../wording/words';
+import { createWordSet } from '../../parsing/tokens/wordLists';
+import { stemWords } from '../wording/words';
 
 /** Words for the same thing: short forms, and British and American usage. */
 const SYNONYM_GROUPS = [
@@ -84,7 +85,10 @@ function normalizeSpelling(word) {
 
 /** Returns the form in which a lowercase word is compared with others. */
 export function getTerm(word) {
-  const wordStem = stem(word);
+  // The stemmer would make a presentation a present.
+  const wordStem = word.startsWith('presentation')
+    ? 'presentation'
+    : stem(word);
   return normalizeSpelling(CANONICAL_STEMS.get(wordStem) ?? wordStem);
 }
 

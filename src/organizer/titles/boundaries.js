@@ -1,13 +1,11 @@
-import { isContactVerb, isTaskVerb } from '../wording/actions';
 import {
   AUXILIARY_VERBS,
-  NEGATIONS,
-  PARTICLES,
-  PREDICATE_VERBS,
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
-  createWordSet,
-} from '../wording/words';
+} from '../../parsing/tokens/vocabulary';
+import { createWordSet } from '../../parsing/tokens/wordLists';
+import { isContactVerb, isTaskVerb } from '../wording/actions';
+import { NEGATIONS, PARTICLES, PREDICATE_VERBS } from '../wording/grammarWords';
 
 // Each exported rule takes a sentence as `tokens` of `{text, word}`, and judges a
 // cut before `tokens[index]`.
@@ -24,6 +22,10 @@ const AFTERTHOUGHT_WORDS = createWordSet(`
   then also maybe probably preferably ideally especially otherwise plus which
   because but so`);
 
+const PHRASE_OPENERS = createWordSet(
+  'that who where is was based according using including instead like',
+);
+
 /** A phrase that ends in one of these is unfinished. */
 const DANGLING_WORDS = new Set([
   ...CONJUNCTIONS,
@@ -31,7 +33,7 @@ const DANGLING_WORDS = new Set([
   ...AUXILIARY_VERBS,
   ...NEGATIONS,
   ...createWordSet(`
-    a an the my our your their i we to of for with at from about next just only
+    a an the my our your their i we to of for with at from about next based according just only
     even right what that said says think thinking thought know wonder wondering
     remember forget sure more minutes hour hours day days week`),
 ]);
@@ -71,7 +73,16 @@ export function isCompleteBefore(tokens, index) {
   const quoteCount = tokens
     .slice(0, index)
     .flatMap(({ text }) => text.match(/["“”()]/g) ?? []).length;
-  return !DANGLING_WORDS.has(lastWord) && !lacksObject && quoteCount % 2 === 0;
+  // "Sell the shares, but not yet" must not become "Sell the shares".
+  const isRestricted =
+    tokens[index].word === 'but' &&
+    ['not', 'only'].includes(tokens[index + 1]?.word);
+  return (
+    !DANGLING_WORDS.has(lastWord) &&
+    !isRestricted &&
+    !lacksObject &&
+    quoteCount % 2 === 0
+  );
 }
 
 /** "If it rains, bring…", "Do not, ever, open…" and "Ann, the new designer, starts…". */
@@ -112,7 +123,7 @@ export function hasPauseAt(tokens, index) {
 /** A colon, or a comma that starts a detail and not the next item of a series. */
 export function hasDetailAt(tokens, index) {
   if (tokens[index - 1].text.endsWith(':')) {
-    return index > 1;
+    return index > 1 || tokens.filter(endsWithComma).length > 1;
   }
   if (!endsWithComma(tokens[index - 1]) || isInnerComma(tokens, index)) {
     return false;
@@ -122,7 +133,7 @@ export function hasDetailAt(tokens, index) {
     ({ word }) => word === 'and' || word === 'or',
   );
   return (
-    conjunctionIndex === -1 ||
+    (conjunctionIndex === -1 && detail.length > 1) ||
     startsClause(detail.slice(conjunctionIndex + 1)) ||
     hasPredicate(detail.slice(0, conjunctionIndex))
   );
@@ -139,7 +150,14 @@ export function hasClauseAt(tokens, index) {
     return false;
   }
   if (CONJUNCTIONS.has(word)) {
-    return AFTERTHOUGHT_WORDS.has(rest[0].word) || startsClause(rest);
+    const joinsStatements =
+      hasPredicate(tokens.slice(0, index)) &&
+      rest.slice(1, 4).some(isFiniteVerb);
+    return (
+      AFTERTHOUGHT_WORDS.has(rest[0].word) ||
+      startsClause(rest) ||
+      joinsStatements
+    );
   }
   if (word === 'to') {
     return tokens[0].word === 'call' && isTaskVerb(rest[0].word);
@@ -159,6 +177,6 @@ export function hasPhraseAt(tokens, index) {
     (PREPOSITIONS.has(word) ||
       CONJUNCTIONS.has(word) ||
       SUBORDINATORS.has(word) ||
-      ['that', 'who', 'where', 'is', 'was'].includes(word))
+      PHRASE_OPENERS.has(word))
   );
 }

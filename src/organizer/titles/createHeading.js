@@ -1,3 +1,4 @@
+import { createWordSet } from '../../parsing/tokens/wordLists';
 import { selectTopicWords, splitWords } from '../wording/words';
 import {
   capitalizePronounI,
@@ -6,7 +7,7 @@ import {
 } from './formatHeading';
 import { PREFERRED_TITLE_LENGTH, splitTitle } from './splitTitle';
 
-const PAYMENT_WORDS = ['paid', 'spent', 'got', 'received', 'cost', 'bought'];
+const PAYMENT_WORDS = createWordSet('paid spent got received cost bought');
 
 const LIST_TITLES_BY_VERB = [
   [/\b(?:buy|need|grab|get|order|pick up|out of)\b/i, 'Shopping list'],
@@ -14,27 +15,29 @@ const LIST_TITLES_BY_VERB = [
 ];
 
 const LIST_LABEL = /^([^:,\n]+)(?::\s|\n(?=[-*•\d[]))/;
-const PHONE_INTRODUCTION = /[\s,:]*(?:\b(?:on|at|is) )?$/i;
+const ENTITY_INTRODUCTION = /[\s,:]*(?:\b(?:on|at|is|from|to) )?$/i;
 
 /** The card shows the amounts, so the title is their labels and the summary is for other details. */
 function splitMoneyNote({ content, money }) {
-  const labels = [...new Set(money.map(({ label }) => label))];
+  const labels = [...new Set(money.map(({ label }) => label))].map(label =>
+    content.includes(label.toLowerCase()) ? label.toLowerCase() : label,
+  );
   const shownWords = money.flatMap(({ label, raw }) =>
     splitWords(`${label} ${raw}`),
   );
   const hasDetails = selectTopicWords(splitWords(content)).some(
-    word => !shownWords.includes(word) && !PAYMENT_WORDS.includes(word),
+    word => !shownWords.includes(word) && !PAYMENT_WORDS.has(word),
   );
   return { head: labels.join(', '), tail: hasDetails ? content : '' };
 }
 
 /** The card shows the items, so a long list is named instead of repeated. */
 function findListTitle({ content, listItems, listName }) {
-  if (listName) {
-    return `${listName} list`;
-  }
   if (listItems.length === 0) {
     return undefined;
+  }
+  if (listName) {
+    return `${listName} list`;
   }
   const label = LIST_LABEL.exec(content)?.[1];
   if (label || content.length <= PREFERRED_TITLE_LENGTH) {
@@ -42,6 +45,12 @@ function findListTitle({ content, listItems, listName }) {
   }
   const [opening] = content.toLowerCase().split(listItems[0].toLowerCase());
   return LIST_TITLES_BY_VERB.find(([verb]) => verb.test(opening))?.[1];
+}
+
+function getTextAfterList({ content, listItems }) {
+  const lastItem = listItems[listItems.length - 1].toLowerCase();
+  const offset = content.toLowerCase().lastIndexOf(lastItem);
+  return offset === -1 ? '' : content.slice(offset + lastItem.length);
 }
 
 function getHostName({ value }) {
@@ -55,16 +64,16 @@ function shortenLinks(text, links) {
   );
 }
 
-/** Moves a phone number that closes the title to the summary: "Call Al" and "555-0123". */
-function movePhoneNumber({ head, tail }, [phone]) {
-  const offset = phone ? head.indexOf(phone.raw) : -1;
-  if (offset === -1 || /\w/.test(head.slice(offset + phone.raw.length))) {
+/** Moves a phone number or host name that closes the title to the summary: "Call Al" and "555-0123". */
+function moveClosingEntity({ head, tail }, entityText) {
+  const offset = head.indexOf(entityText);
+  if (offset === -1 || /\w/.test(head.slice(offset + entityText.length))) {
     return { head, tail };
   }
-  const subject = head.slice(0, offset).replace(PHONE_INTRODUCTION, '');
-  const phoneNumber = head.slice(offset).replace(/\d$/, '$&,');
-  return subject.includes(' ')
-    ? { head: subject, tail: `${phoneNumber} ${tail}` }
+  const subject = head.slice(0, offset).replace(ENTITY_INTRODUCTION, '');
+  const entity = head.slice(offset).replace(/\w$/, '$&,');
+  return selectTopicWords(splitWords(subject)).length > 1
+    ? { head: subject, tail: `${entity} ${tail}` }
     : { head, tail };
 }
 
@@ -72,15 +81,21 @@ function splitNote(note) {
   if (note.isForeign) {
     return splitTitle(note.content);
   }
-  if (note.money.length > 0) {
+  if (note.isMoneyNote) {
     return splitMoneyNote(note);
   }
   const listTitle = findListTitle(note);
   if (listTitle) {
-    return { head: listTitle, tail: '' };
+    return {
+      head: listTitle,
+      tail: note.listName ? '' : getTextAfterList(note),
+    };
   }
   const content = capitalizePronounI(shortenLinks(note.content, note.links));
-  return movePhoneNumber(splitTitle(content), note.phones);
+  return [
+    ...note.phones.map(({ raw }) => raw),
+    ...note.links.map(getHostName),
+  ].reduce(moveClosingEntity, splitTitle(content));
 }
 
 /** Returns the `{title, summary}` of a note from `analyzeNote`. */

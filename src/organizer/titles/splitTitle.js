@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../../constants/limits';
+import { ABBREVIATIONS } from '../../parsing/tokens/spellings';
 import { splitWords } from '../wording/words';
 import {
   hasClauseAt,
@@ -16,8 +17,9 @@ export const PREFERRED_TITLE_LENGTH = 36;
 const MAX_PHRASE_CUT_OFFSET = 64;
 
 const TOKEN = /[^\s。！？]+[。！？]*|[。！？]+/g;
-const ABBREVIATION =
-  /^(?:dr|mr|mrs|ms|prof|st|mt|vs|approx|appt|no|[a-z]|e\.g|i\.e)\.$/i;
+const INITIALS = /^(?:[a-z]\.)+$/i;
+/** "1." or "Urgent!" */
+const OPENING_MARKER = /^\d\.$|!$/;
 const SENTENCE_END = /(?:[^.]\.|[!?。！？])["”)]?$/;
 
 function createTokens(text) {
@@ -28,12 +30,16 @@ function createTokens(text) {
   }));
 }
 
+function endsSentence({ text, word }, index) {
+  const isAbbreviation = ABBREVIATIONS.has(word) || INITIALS.test(text);
+  const isOpeningMarker = index === 0 && OPENING_MARKER.test(text);
+  return SENTENCE_END.test(text) && !isAbbreviation && !isOpeningMarker;
+}
+
 function selectFirstSentence(text) {
   const tokens = createTokens(text);
   const lastIndex = tokens.findIndex(
-    token =>
-      text[token.end] === '\n' ||
-      (SENTENCE_END.test(token.text) && !ABBREVIATION.test(token.text)),
+    (token, index) => text[token.end] === '\n' || endsSentence(token, index),
   );
   return lastIndex === -1 ? tokens : tokens.slice(0, lastIndex + 1);
 }
@@ -80,7 +86,7 @@ export function splitTitle(text) {
   // An ellipsis warns that the point of the sentence, or its negation, comes later.
   const ellipsis = hasPredicate(tokens.slice(cutIndex)) ? '…' : '';
   return {
-    head: text.slice(0, offset) + ellipsis,
+    head: text.slice(0, offset).replace(/,$/, '') + ellipsis,
     tail: ellipsis + text.slice(offset).trimStart(),
   };
 }

@@ -1,5 +1,6 @@
 import { stem } from 'porter2';
-import { createWordSet } from './words';
+import { TASK_VERBS } from '../../parsing/intent/taskWording';
+import { createWordSet } from '../../parsing/tokens/wordLists';
 
 /** Verbs that ask for the same thing, keyed by the action that they name. */
 const VERBS_BY_ACTION = {
@@ -29,21 +30,17 @@ const VERBS_BY_ACTION = {
   write: 'write wrote written draft',
 };
 
-/** Verbs that start a task and have no synonym above. */
-const OTHER_TASK_VERBS = createWordSet(`
-  add apply assemble attend backup bake borrow bring build charge choose close
-  cook decide defrost delete deposit discuss donate download drink drop dust eat edit feed
-  fill fold give go hang help hire install invite iron join keep leave lend let
-  lock look measure meet mop open pack paint pick plant print put read record
-  recycle register remind remove rent reset return sell set sew share sharpen
-  sign stop sweep take teach thank throw try turn unpack update upload use
-  vacuum walk water wrap`);
+/** Every other verb that starts a task names an action of its own. */
+const OTHER_TASK_VERBS = [
+  ...TASK_VERBS,
+  ...createWordSet('borrow drink dust eat help join keep lend let reset use'),
+];
 
 const VERB_ACTION_PAIRS = [
+  ...OTHER_TASK_VERBS.map(verb => [verb, verb]),
   ...Object.entries(VERBS_BY_ACTION).flatMap(([action, verbs]) =>
     [...createWordSet(verbs)].map(verb => [verb, action]),
   ),
-  ...[...OTHER_TASK_VERBS].map(verb => [verb, verb]),
 ];
 const ACTIONS_BY_VERB = new Map(VERB_ACTION_PAIRS);
 const ACTIONS_BY_STEM = new Map(

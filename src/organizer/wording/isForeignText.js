@@ -1,5 +1,6 @@
+import { createWordSet } from '../../parsing/tokens/wordLists';
 import { isTaskVerb } from './actions';
-import { createWordSet, splitWords } from './words';
+import { splitWords } from './words';
 
 /** Frequent words of other Latin-script languages; the English vocabulary has many of them. */
 const FOREIGN_WORDS = createWordSet(`

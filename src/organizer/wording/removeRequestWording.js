@@ -10,20 +10,23 @@ const REMINDER = '(?:an? )?(?:\\w+ )?(?:reminder|alarm|alert)';
 const LINK = '(?:to|that|saying|(?:about|of|for)(?: the| my)?)';
 const EMPHASIS = '(?:(?:really|still|also|just|probably|definitely) )*';
 const OBLIGATION = '(?:(?:need|have|got|ought) to|gotta|must|should)';
-const TASK_LIST = '(?:to[- ]?do list|to[- ]?dos|reminders|calendar|schedule)';
+const TASK_LIST =
+  '(?:to[- ]?do list|to[- ]?dos|list of (?:\\w+ to do|chores|tasks)|reminders|calendar|schedule)';
 
 /** Wording that comes before the content of a note. */
 const LEAD_INS = [
   '(?:um+|uh+|er|erm|hm+)(?=,)',
-  '(?:ok|okay|oh(?! my)|hey|yeah|alright|anyway|actually|basically|and|also|please)',
-  '(?:well|right|like|listen|look|hi|yes|now)(?=,)',
+  '(?:ok|okay|oh(?: my (?:god|gosh))?|hey|yeah|alright|anyway|actually|basically|and|also|please|pls|plz)',
+  '(?:well|right|like|listen|look|hi|yes|now|honestly|the thing is|no,? wait|(?:it )?turns out|you know|i mean)(?=,)',
   'so(?! (?:far|much|many|glad|happy|proud|tired|sad|excited|grateful)\\b)',
   "(?:let me (?:think|see)|let's see|one more thing|quick one)(?=[,.:])",
-  '(?:by the way|before i forget|while i remember)',
+  '(?:by the way|before i forget|what happened was|while i remember)',
+  "i(?: had| have|'ve got) an(?= idea\\b)",
   '(?:can|could|will|would) you',
   "i(?: want| need| would like|'d like)(?: for)? you to",
   `(?:remind|alert|notify) me(?: ${LINK})?`,
   `${CREATE} ${REMINDER}(?: for me)?(?: ${LINK}|(?=[:,]))`,
+  '(?:set|create|add) (?:a )?reminder',
   `reminder(?: ${LINK}|(?=[:,]))`,
   `(?:don't|dont|do not|(?:i )?(?:mustn't|can't))(?: let me)? forget ${LINK}`,
   "(?:don't|dont|do not)(?: let me)? forget(?=[:,]| i | we )",

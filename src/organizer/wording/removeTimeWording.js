@@ -1,15 +1,10 @@
+import { AUXILIARY_VERBS, DETERMINERS } from '../../parsing/tokens/vocabulary';
+import { createWordSet } from '../../parsing/tokens/wordLists';
 import { findTimeSpans } from '../../parsing/times/findTimeSpans';
-import {
-  AUXILIARY_VERBS,
-  DETERMINERS,
-  NEGATIONS,
-  createWordSet,
-  normalizeSpacing,
-  splitWords,
-} from './words';
+import { NEGATIONS } from './grammarWords';
+import { normalizeSpacing, splitWords } from './words';
 
-const TRAILING_TIME_PREPOSITION =
-  /\b(?:(?:on|at|by|in|around|this|next|every|later|starting|first thing)(?: the)? )+$/i;
+const CLAUSE_END = /[,.;!?]\s|\n/;
 
 /** After one of these, a time completes the phrase: "rent is due on Friday". */
 const WORDS_NEEDING_A_TIME = new Set([
@@ -22,19 +17,33 @@ const WORDS_NEEDING_A_TIME = new Set([
 ]);
 
 /** Before one of these, a time is a subject or an object: "Friday is fine". */
-const WORDS_FOLLOWING_A_NOUN = new Set([
-  ...createWordSet('s is was will went felt works has off or instead'),
-]);
+const WORDS_FOLLOWING_A_NOUN = createWordSet(
+  's is was will went felt works has off or instead',
+);
+
+/** "Book a table for Friday" says what to book, not when to do it. */
+const COMPLEMENT_PREPOSITION = /^(?:for|to|until|till|since) /i;
+
+/** "Don't eat after 8" must not become "Don't eat". */
+function isNegated(clauseWords) {
+  return (
+    clauseWords.some(word => NEGATIONS.has(word)) &&
+    !clauseWords.includes('forget')
+  );
+}
 
 function isRemovable(textBefore, timeText, textAfter) {
-  const previousWord = splitWords(textBefore.slice(-20)).pop();
-  const [nextWord] = /^[,.;]/.test(textAfter)
-    ? []
-    : splitWords(textAfter.slice(0, 20));
+  const wordsBefore = splitWords(textBefore.split(CLAUSE_END).pop());
+  const previousWord = wordsBefore[wordsBefore.length - 1];
+  const [nextWord] = splitWords(textAfter.split(CLAUSE_END, 1)[0]);
+  if (['reminder', 'alarm', 'alert'].includes(previousWord)) {
+    return true;
+  }
   return (
     !WORDS_NEEDING_A_TIME.has(previousWord) &&
     !WORDS_FOLLOWING_A_NOUN.has(nextWord) &&
-    !/^(?:to|until|till|since) /i.test(timeText)
+    !COMPLEMENT_PREPOSITION.test(timeText) &&
+    !isNegated(wordsBefore)
   );
 }
 
@@ -45,10 +54,7 @@ function isRemovable(textBefore, timeText, textAfter) {
 export function removeTimeWording(text) {
   const remainder = findTimeSpans(text).reduceRight(
     (current, { start, end }) => {
-      const textBefore = current
-        .slice(0, start)
-        .replace(TRAILING_TIME_PREPOSITION, '')
-        .replace(/(reminder|alarm) for $/i, '$1 ');
+      const textBefore = current.slice(0, start);
       const textAfter = current.slice(end);
       return isRemovable(textBefore, current.slice(start, end), textAfter)
         ? `${textBefore} ${textAfter}`

@@ -1,12 +1,8 @@
 import { stem } from 'porter2';
+import { createWordSet } from '../../parsing/tokens/wordLists';
 
 // Explicit ranges, because Babel expands \p{L} into a class that is slow without a JIT.
 const WORD = /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]+(?:'[a-z]+)?/g;
-
-/** Builds a set from a whitespace-separated list. */
-export function createWordSet(list) {
-  return new Set(list.trim().split(/\s+/));
-}
 
 /** Lowercases `text` and straightens the apostrophes that phone keyboards curl. */
 export function normalizeCase(text) {
@@ -27,50 +23,22 @@ export function splitWords(text) {
   return normalizeCase(text).match(WORD) ?? [];
 }
 
-export const DETERMINERS = createWordSet(`
+/** Words that say nothing about a topic. The weights depend on this list: retrain after a change. */
+export const STOP_WORDS = createWordSet(`
   a an the this that these those my our your his her their its some any each
-  every another both all`);
-
-export const PREPOSITIONS = createWordSet(`
-  about across after against along around at before behind beside between by
-  during for from in inside into near of on onto outside over past per re
-  regarding since through till to toward towards under until via with without`);
-
-export const PARTICLES = createWordSet('up down out off back away');
-
-export const SUBJECT_PRONOUNS = createWordSet(`
-  i we you he she it they there i'm i've i'll i'd we're we've we'll we'd you're
-  he's he'll she's she'll it's it'll they're they've they'll there's that's`);
-
-export const AUXILIARY_VERBS = createWordSet(`
-  am is are was were be been being has have had do does did will would can
-  could shall should may might must`);
-
-/** Verbs that follow the subject of a remark: "the passport expires in March". */
-export const PREDICATE_VERBS = createWordSet(`
-  say says said need needs want wants think thinks start starts ends expire
-  expires cost costs take takes took come comes coming came arrives leaves opens
-  closes renews charges looks seems keeps goes going went gets getting got`);
-
-export const NEGATIONS = createWordSet(`
-  no not never don't dont doesn't didn't can't cant cannot couldn't won't
-  wouldn't shouldn't mustn't isn't aren't wasn't weren't hasn't haven't`);
-
-/** Words that say nothing about the topic of a note. */
-export const STOP_WORDS = new Set([
-  ...DETERMINERS,
-  ...PREPOSITIONS,
-  ...PARTICLES,
-  ...SUBJECT_PRONOUNS,
-  ...AUXILIARY_VERBS,
-  ...NEGATIONS,
-  ...createWordSet(`
-    and or but so if as because than then when where while which who what why
-    how whether what's let's me us him them myself im ive s here too also just
-    really very still again already maybe probably actually definitely please
-    ok okay oh um uh yeah well now soon later asap yet more thing things stuff
-    something gonna gotta`),
-]);
+  every another both all about across after against along around at before
+  behind beside between by during for from in inside into near of on onto
+  outside over past per re regarding since through till to toward towards under
+  until via with without up down out off back away i we you he she it they there
+  i'm i've i'll i'd we're we've we'll we'd you're he's he'll she's she'll it's
+  it'll they're they've they'll there's that's am is are was were be been being
+  has have had do does did will would can could shall should may might must no
+  not never don't dont doesn't didn't can't cant cannot couldn't won't wouldn't
+  shouldn't mustn't isn't aren't wasn't weren't hasn't haven't and or but so if
+  as because than then when where while which who what why how whether what's
+  let's me us him them myself im ive s here too also just really very still
+  again already maybe probably actually definitely please ok okay oh um uh yeah
+  well now soon later asap yet more thing things stuff something gonna gotta`);
 
 export const WEEKDAYS = createWordSet(
   'monday tuesday wednesday thursday friday saturday sunday',

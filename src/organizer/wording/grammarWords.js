@@ -1,0 +1,13 @@
+import { createWordSet } from '../../parsing/tokens/wordLists';
+
+export const PARTICLES = createWordSet('up down out off back away');
+
+/** Verbs that follow the subject of a remark: "the passport expires in March". */
+export const PREDICATE_VERBS = createWordSet(`
+  say says said need needs want wants think thinks start starts ends expire
+  expires cost costs take takes took come comes coming came arrives leaves opens
+  closes renews charges looks seems keeps goes going went gets getting got`);
+
+export const NEGATIONS = createWordSet(`
+  no not never don't dont doesn't didn't can't cant cannot couldn't won't
+  wouldn't shouldn't mustn't isn't aren't wasn't weren't hasn't haven't`);

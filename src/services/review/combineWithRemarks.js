@@ -1,0 +1,46 @@
+import { hasFigure } from './hasFigure';
+
+const SENTENCE_ENDING = /[.!?…]["”]?$/;
+
+/**
+ * Builds a Server-mode review: the phone's sentences hold every figure, and the
+ * server's `remarks` follow them. A remark is dropped when it states a figure or
+ * is about something that was not in `digest`, so no section depends on the server.
+ *
+ * @param {object} parts
+ * @param {object} parts.phoneText The on-device review.
+ * @param {string} parts.focusFigures Its focus without the topic, which the remark supplies.
+ */
+export function combineWithRemarks({
+  phoneText,
+  focusFigures,
+  remarks,
+  digest,
+}) {
+  function getRemark(section, hasSubject) {
+    const remark = remarks[section];
+    if (!hasSubject || remark === '' || hasFigure(remark, digest.notes)) {
+      return null;
+    }
+    return SENTENCE_ENDING.test(remark) ? remark : `${remark}.`;
+  }
+
+  const hasNotes = digest.notes.length > 0;
+  const focus = getRemark('focus', hasNotes);
+  const overdue = getRemark(
+    'overdue',
+    digest.notes.some(note => note.dueState === 'overdue'),
+  );
+  const spending = getRemark(
+    'spending',
+    hasNotes && digest.moneyTotals.length > 0,
+  );
+  return {
+    focus: focus ? `${focusFigures} ${focus}` : phoneText.focus,
+    overdue: overdue ? `${phoneText.overdue} ${overdue}` : phoneText.overdue,
+    spending: spending
+      ? `${phoneText.spending} ${spending}`
+      : phoneText.spending,
+    nextStep: getRemark('nextStep', hasNotes) ?? phoneText.nextStep,
+  };
+}

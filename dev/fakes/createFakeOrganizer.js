@@ -25,6 +25,18 @@ function createCannedResult(text, recentNotes) {
   };
 }
 
+function createCannedRemarks({ notes }) {
+  const overdueNote = notes.find(note => note.dueState === 'overdue');
+  const otherNote = notes.find(note => note.dueState !== 'overdue');
+  const nextNote = overdueNote ?? otherNote;
+  return {
+    focus: otherNote ? `Your latest was “${otherNote.title}”.` : '',
+    overdue: overdueNote ? 'It’s worth clearing soon.' : '',
+    spending: '',
+    nextStep: nextNote ? `Start with “${nextNote.title}”.` : '',
+  };
+}
+
 /** An `Organizer` that returns canned JSON, and can be told to delay, fail or refuse. */
 export function createFakeOrganizer() {
   const calls = [];
@@ -50,6 +62,13 @@ export function createFakeOrganizer() {
         ...createCannedResult(text, recentNotes),
         ...(await getOverrides(call)),
       };
+    },
+
+    async review(digest, context) {
+      const call = { digest, ...context };
+      calls.push(call);
+      await applyFaults();
+      return { ...createCannedRemarks(digest), ...(await getOverrides(call)) };
     },
 
     calls,

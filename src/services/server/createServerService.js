@@ -40,9 +40,9 @@ export function createServerService(dependencies) {
 
   /** An empty key in `form` stands for the saved key, as long as the address is the same. */
   async function loadTypedServer(form) {
-    const { server, errorMessages } = parseForm(form);
-    if (!server) {
-      throw new UserFacingError(Object.values(errorMessages)[0]);
+    const { isValid, server, errorMessages } = parseForm(form);
+    if (!isValid) {
+      throw new UserFacingError(Object.values(errorMessages).find(Boolean));
     }
     return { ...server, key: server.key || (await loadKey(server.url)) };
   }

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { Card } from '../../components/common/Card';
+import { IconBadge } from '../../components/common/IconBadge';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSettings } from '../../hooks/useSettings';
+import { ROW_TEXT_INSET, SECTION_BADGES } from './sectionBadges';
+
+/** The period's figures, which need no AI. */
+export function StatisticsCard({ figures }) {
+  const { formatMoney, formatNumber } = useFormatter();
+  const { currency } = useSettings();
+  const spentAmounts = figures.moneyTotals
+    .filter(total => total.expenseMinor > 0)
+    .map(total => formatMoney(total.expenseMinor, total.currency));
+  return (
+    <Card dividerInset={ROW_TEXT_INSET}>
+      <StatisticRow
+        badge={SECTION_BADGES.focus}
+        label="Busiest notebook"
+        value={figures.notebooks[0].name}
+      />
+      <StatisticRow
+        badge={SECTION_BADGES.overdue}
+        label="Overdue"
+        value={formatNumber(figures.overdueCount)}
+      />
+      <StatisticRow
+        badge={SECTION_BADGES.spending}
+        label="Spent"
+        value={spentAmounts.join('\n') || formatMoney(0, currency)}
+      />
+    </Card>
+  );
+}
+
+function StatisticRow({ badge, label, value }) {
+  return (
+    <View
+      accessible
+      accessibilityLabel={`${label}, ${value}`}
+      style={styles.row}
+    >
+      <IconBadge {...badge} />
+      <View style={styles.text}>
+        <AppText weight="medium">{label}</AppText>
+        <AppText variant="headline" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 63,
+    paddingLeft: 14,
+    paddingRight: 16,
+    paddingVertical: 10,
+  },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  value: { flexShrink: 1 },
+});

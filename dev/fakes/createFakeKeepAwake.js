@@ -1,0 +1,11 @@
+export function createFakeKeepAwake() {
+  let isEnabled = false;
+
+  return {
+    setEnabled(value) {
+      isEnabled = value;
+    },
+
+    isEnabled: () => isEnabled,
+  };
+}

@@ -9,11 +9,20 @@ import { FilingBanner } from './FilingBanner';
 import { HomeHeader } from './HomeHeader';
 import { NoteGrid } from './NoteGrid';
 
-/** The route parameter `isTyping` opens the type sheet, so that other screens and shortcuts can. */
+/**
+ * Other screens and shortcuts set two route parameters. `isTyping` opens the type
+ * sheet. With `isTapToTalk`, one tap starts a locked recording, until a note is saved.
+ */
 export function HomeScreen({ navigation, route }) {
   const [bannerUtteranceId, setBannerUtteranceId] = useState(null);
   const filing = useFiling(bannerUtteranceId);
-  const showBanner = ({ utteranceId }) => setBannerUtteranceId(utteranceId);
+
+  function handleCaptured({ utteranceId }) {
+    setBannerUtteranceId(utteranceId);
+    if (route.params?.isTapToTalk) {
+      navigation.setParams({ isTapToTalk: false });
+    }
+  }
 
   return (
     <Screen>
@@ -29,13 +38,14 @@ export function HomeScreen({ navigation, route }) {
           />
         )}
         <CaptureBar
-          onCaptured={showBanner}
+          isTapToTalk={route.params?.isTapToTalk}
+          onCaptured={handleCaptured}
           onOpenKeyboard={() => navigation.setParams({ isTyping: true })}
         />
       </View>
       {route.params?.isTyping && (
         <QuickTypeSheet
-          onCaptured={showBanner}
+          onCaptured={handleCaptured}
           onClose={() => navigation.setParams({ isTyping: false })}
         />
       )}

@@ -1,10 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { BUILT_IN_NOTEBOOKS } from '../../src/constants/notebooks';
-import {
-  removeHesitations,
-  removeRequestWording,
-} from '../../src/organizer/wording/removeRequestWording';
+import { removeHesitations } from '../../src/organizer/wording/removeHesitations';
+import { removeRequestWording } from '../../src/organizer/wording/removeRequestWording';
 import { splitWords } from '../../src/organizer/wording/words';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../src/assets/classifier');

@@ -2,11 +2,10 @@ import { parseUtterance } from '../parsing/parseUtterance';
 import { sanitizeText } from '../utils/text';
 import { parseNotebookRequest } from './filing/parseNotebookRequest';
 import { isForeignText } from './wording/isForeignText';
-import {
-  removeHesitations,
-  removeRequestWording,
-} from './wording/removeRequestWording';
+import { removeHesitations } from './wording/removeHesitations';
+import { removeRequestWording } from './wording/removeRequestWording';
 import { removeTimeWording } from './wording/removeTimeWording';
+import { STOP_WORDS, splitWords } from './wording/words';
 
 /** The opening of a note gives its topic, title and summary, and bounds the work. */
 const EXCERPT_LENGTH = 400;
@@ -14,9 +13,10 @@ const EXCERPT_LENGTH = 400;
 /** The organizer reads only what was found, so these settings affect no result. */
 const PARSER_SETTINGS = { defaultReminderHour: 9, currency: 'USD' };
 
-const APPOINTMENT_LEAD_IN = /^(?:i|we)(?: have|['’]ve got) an? (?!lot|few)/i;
+const APPOINTMENT_LEAD_IN =
+  /^(?:(?:i|we)(?: have|['’]ve got) an? (?!lot|few)|add (?:an? )?(?=meeting|appointment|lunch|dinner))/i;
 const LIST_REQUEST =
-  /\b(?:add|added|put) (?:.+ )?(?:to|on) (?:the |my |our )?((?:\w+ ){0,2})list\b(?! of)/i;
+  /\b(?:add|added|put) (?:.+ )?(?:to|on) (?:the |my |our )?(?!(?:my |the |our )?(?:to ?)?do )((?:\w+ ){0,2})list\b(?! of)/i;
 
 /** An amount after the first sentence, or beside a reminder, is only a detail. */
 function isMainlyMoney({ money, reminders }, content) {
@@ -35,7 +35,9 @@ function extractContent(text, hasReminder) {
         '',
       )
     : removeRequestWording(fluentText);
-  return /\w/.test(content) ? content : text;
+  return splitWords(content).every(word => STOP_WORDS.has(word))
+    ? text
+    : content;
 }
 
 /**
@@ -59,7 +61,7 @@ export function analyzeNote(fullText, { notebookNames, capturedAt, model }) {
   return {
     ...parsed,
     requestedNotebook: notebook,
-    listName: LIST_REQUEST.exec(content)?.[1].trim() ?? null,
+    listName: LIST_REQUEST.exec(text)?.[1].trim() ?? null,
     text,
     content,
     isForeign,

@@ -40,7 +40,8 @@ export function createOnDeviceOrganizer() {
         : INBOX_NOTEBOOK_NAME,
       ...createHeading(note),
       mergeIntoNoteId:
-        findMergeTarget(note, recentNotes, capturedAt)?.id ?? null,
+        findMergeTarget({ ...note, notebook }, recentNotes, capturedAt)?.id ??
+        null,
       reminderAt: null,
       money: [],
       places: [],

@@ -1,5 +1,7 @@
 import { stem } from 'porter2';
+import { createWordMap } from '../../parsing/tokens/wordLists';
 import { selectTopicWords } from '../wording/words';
+import { correctSpelling } from './correctSpelling';
 import { extractFeatures } from './extractFeatures';
 import { decodeWeight } from './quantization';
 import { openRowTable } from './rowTable';
@@ -7,6 +9,16 @@ import { computeDotProduct } from './wordVectors';
 
 /** The longest training examples; scores summed over more words are overconfident. */
 const MAX_WORD_COUNT = 40;
+
+/**
+ * The examples are about evenly spread over notebooks, and real notes are not.
+ * Expenses is lowest because a note with an amount never reaches the classifier.
+ */
+const LOG_PRIORS = createWordMap([
+  [0.4, 'Shopping Work Home Calls Errands Health Tech Events'],
+  [-0.4, 'Reading Ideas Journal Music Watchlist Hobbies Kids'],
+  [-1, 'Expenses'],
+]);
 
 export function computeSoftmax(scores) {
   const maxScore = Math.max(...scores);
@@ -20,15 +32,29 @@ export function createClassifier(weights, wordVectors) {
   const findFeatureRow = openRowTable(weights.features);
   const findKeywordRow = openRowTable(weights.keywords);
 
+  const isTrainedWord = word => findFeatureRow(`T${stem(word)}`) !== undefined;
+  const isInVocabulary = word =>
+    wordVectors.hasWord(word) || isTrainedWord(word);
+
+  function normalizeWord(word) {
+    return isInVocabulary(word) || word.includes("'")
+      ? word
+      : correctSpelling(
+          word,
+          edit => wordVectors.hasWord(edit) && isTrainedWord(edit),
+        );
+  }
+
   /** Returns the most probable `{notebook, probability}` for a note's lowercase `words`. */
   function classifyWords(allWords) {
-    const words = allWords.slice(0, MAX_WORD_COUNT);
+    const words = allWords.slice(0, MAX_WORD_COUNT).map(normalizeWord);
     const vector = wordVectors.embedWords(selectTopicWords(words));
     const rows = extractFeatures(words, findKeywordRow)
       .map(findFeatureRow)
       .filter(Boolean);
     const scores = weights.vectorWeights.map(
       (vectorWeights, index) =>
+        (LOG_PRIORS.get(weights.notebooks[index]) ?? 0) +
         computeDotProduct(vectorWeights, vector) +
         weights.featureScale *
           rows.reduce((sum, row) => sum + decodeWeight(row, index), 0),
@@ -42,10 +68,7 @@ export function createClassifier(weights, wordVectors) {
   }
 
   function isKnownWord(word) {
-    return (
-      wordVectors.hasWord(word) ||
-      findFeatureRow(`T${stem(word)}`) !== undefined
-    );
+    return isInVocabulary(normalizeWord(word));
   }
 
   return { classifyWords, isKnownWord };

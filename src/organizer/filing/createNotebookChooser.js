@@ -2,8 +2,8 @@ import { NOTEBOOK_NAMES } from '../notebookNames';
 import { selectTopicWords, splitWords, stemWords } from '../wording/words';
 import { createFilingLearner } from './createFilingLearner';
 
-/** Below this probability the classifier is wrong more often than right. */
-const MIN_FILING_PROBABILITY = 0.4;
+/** Below this probability the classifier is wrong about as often as right. */
+const MIN_FILING_PROBABILITY = 0.46;
 
 /** The score that moved notes need to file a note that the classifier is unsure of. */
 const MIN_LEARNED_SCORE = 0.22;

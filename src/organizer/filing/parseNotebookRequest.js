@@ -16,19 +16,26 @@ const NOTEBOOKS_BY_LABEL = new Map([
 
 const VERB = '(?:add|save|put|file|note)';
 const PRONOUN = '(?:this|that|it|a note)';
-const INTO = '(?:to|in|into|under|for) (?:my |the |our )?';
+const INTO = '(?:to|in|into|under)';
+const ARTICLE = '(?:my |the |our )?';
 const PAUSE = '(?:[:,.]| [-–—])\\s+';
 
 /** Each pattern captures the text before the name, the name, and the text after it. */
 function createPatterns(names) {
   const name = `(${names.map(escapeRegExp).join('|')})`;
   const label = `(${[...NOTEBOOKS_BY_LABEL.keys()].join('|')})`;
+  const opening = `^()${VERB} (?:${PRONOUN} )?${INTO}`;
+  const closing = `^([^]+?)[,.]? (?:and )?${VERB} (?:${PRONOUN} ${INTO}|under)`;
+  // After an article, the name needs a pause or "notebook": "put it in the car" is a task.
   return [
-    `^()${VERB} (?:${PRONOUN} )?${INTO}${name}(?: notebook)?(?:${PAUSE}|\\s+(?!list))([^]+)`,
+    `${opening} ${ARTICLE}${name}(?: notebook)?${PAUSE}([^]+)`,
+    `${opening} ${ARTICLE}${name} notebook ([^]+)`,
+    `^()(?:add to|file under) ${name} (?!list)([^]+)`,
     `^()${name}(?::\\s*| (?:notebook|note)${PAUSE})([^]*[a-z][^]*)`,
     `^()${label}${PAUSE}([^]+)`,
-    `^([^]+?)[,.]? (?:and )?${VERB} (?:${PRONOUN} ${INTO}|under )${name}(?: notebook)?([.!]?)$`,
-    `^${VERB} ([^]+) ${INTO}${name} notebook([.!]?)$`,
+    `${closing} ${name}([.!]?)$`,
+    `${closing} ${ARTICLE}${name} notebook([.!]?)$`,
+    `^${VERB} ([^]+) ${INTO} ${ARTICLE}${name} notebook([.!]?)$`,
   ].map(source => new RegExp(source, 'i'));
 }
 

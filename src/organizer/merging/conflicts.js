@@ -12,7 +12,7 @@ function isQualifier({ word, term }, title) {
     !OPTIONAL_TERMS.has(term) &&
     !/^\d+$/.test(term) &&
     !namesTitleAction &&
-    !word.startsWith(title.words[0])
+    term !== title.verbTerm
   );
 }
 
@@ -41,11 +41,11 @@ function namesOtherSubject(phrase, note, title) {
   );
 }
 
-/** Tells whether both statements name a weekday, or both a month, and share none. */
-export function hasOtherDate(note, title) {
+/** Tells whether both lists of words name a weekday, or both a month, and share none. */
+export function hasOtherDate(noteWords, titleWords) {
   return [WEEKDAYS, MONTHS].some(dateWords => {
-    const noteDates = note.words.filter(word => dateWords.has(word));
-    const titleDates = title.words.filter(word => dateWords.has(word));
+    const noteDates = noteWords.filter(word => dateWords.has(word));
+    const titleDates = titleWords.filter(word => dateWords.has(word));
     return (
       noteDates.length > 0 &&
       titleDates.length > 0 &&

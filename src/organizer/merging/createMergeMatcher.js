@@ -1,10 +1,12 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { createListCache } from '../createListCache';
 import { NOTEBOOK_NAMES } from '../notebookNames';
+import { splitWords } from '../wording/words';
 import { hasOtherDate } from './conflicts';
 import { findOpenList } from './findOpenList';
-import { countSharedTerms, isSameMatter } from './isSameMatter';
+import { isSameMatter } from './isSameMatter';
 import { parseStatement } from './parseStatement';
+import { countSharedTerms } from './termOverlap';
 
 const TOPIC = /\b(?:about|regarding) (.+)/i;
 const PAST_EVENT =
@@ -13,8 +15,8 @@ const PAST_EVENT =
 /** A payment may settle a task to pay or buy; any other amount is its own ledger entry. */
 function canTakeMoney(statement, title) {
   return (
-    ['pay', 'acquire'].includes(title.action) &&
-    statement.action === title.action
+    title.action === 'pay' ||
+    (title.action === 'acquire' && statement.action === 'acquire')
   );
 }
 
@@ -42,12 +44,18 @@ function hasOtherTopic(note, { summary = '' }) {
 function canMerge(note, statement, { recentNote, title }, capturedAt) {
   const isTaskForExpense =
     statement.action && recentNote.notebook === NOTEBOOK_NAMES.expenses;
+  const isWeakMatchInOtherNotebook =
+    (recentNote.notebook ?? note.notebook) !== note.notebook &&
+    statement.action !== title.action &&
+    countSharedTerms(statement, title) === 1 &&
+    !note.isReschedule;
   const isLongerList = note.listItems.length > title.phrases.length;
   return (
     (note.money.length === 0 || canTakeMoney(statement, title)) &&
-    (note.isReschedule || !hasOtherDate(statement, title)) &&
+    (note.isReschedule || !hasOtherDate(splitWords(note.text), title.words)) &&
     (recentNote.hasOpenList || !isLongerList) &&
     !isTaskForExpense &&
+    !isWeakMatchInOtherNotebook &&
     !isEarlierRecord(recentNote, capturedAt) &&
     !hasOtherTopic(note, recentNote)
   );
@@ -70,7 +78,8 @@ function selectBestMatch(matches, statement) {
 
 /**
  * Returns `findMergeTarget(note, recentNotes, capturedAt)`, which gives the recent
- * note that `note` belongs to, or undefined. It prefers a missed merge to a wrong one.
+ * note that `note` belongs to, or undefined. `note` is a result of `analyzeNote`
+ * with its chosen `notebook`. A missed merge is preferred to a wrong one.
  */
 export function createMergeMatcher() {
   const parseTitles = createListCache(parseStatement);

@@ -1,4 +1,5 @@
 import { parseListAddition } from '../../parsing/lists/parseListAddition';
+import { NOTEBOOK_NAMES } from '../notebookNames';
 import { splitWords } from '../wording/words';
 import { getTerm } from './terms';
 
@@ -7,6 +8,7 @@ const CONTINUATION_WINDOW_MS = 10 * 60 * 1000;
 
 const CONTINUATION =
   /^(?:oh,? )?(?:and|also|plus|add)\b|\b(?:too|as well)\W*$/i;
+const LIST_TITLE = /^(?:\w+ ){0,2}(?:list|groceries)$/i;
 const SHOPPING_LIST_NAME = /\b(?:shopping|grocery|groceries)\b/i;
 
 function hasName({ title, notebook = '' }, listName) {
@@ -18,23 +20,33 @@ function hasName({ title, notebook = '' }, listName) {
   return splitWords(listName).every(word => terms.includes(getTerm(word)));
 }
 
-function isOpenList({ title, hasOpenList }) {
-  return hasOpenList || /\b(?:list|groceries)$/i.test(title);
+function findNamedList(recentNotes, listName) {
+  return recentNotes.find(
+    recentNote =>
+      (recentNote.hasOpenList || LIST_TITLE.test(recentNote.title)) &&
+      hasName(recentNote, listName),
+  );
+}
+
+function continuesList(note, newestNote, capturedAt) {
+  return (
+    newestNote?.hasOpenList &&
+    capturedAt - newestNote.updatedAt <= CONTINUATION_WINDOW_MS &&
+    (note.listName === '' || CONTINUATION.test(note.text)) &&
+    parseListAddition(note.text).length > 0
+  );
 }
 
 /** Returns the recent checklist that `note` adds items to, or undefined. */
 export function findOpenList(note, recentNotes, capturedAt) {
-  if (note.listName !== null) {
-    return recentNotes.find(
-      recentNote =>
-        isOpenList(recentNote) && hasName(recentNote, note.listName),
-    );
+  if (note.listName) {
+    return findNamedList(recentNotes, note.listName);
   }
-  const [newestNote] = recentNotes;
-  const continuesList =
-    newestNote?.hasOpenList &&
-    capturedAt - newestNote.updatedAt <= CONTINUATION_WINDOW_MS &&
-    CONTINUATION.test(note.text) &&
-    parseListAddition(note.text).length > 0;
-  return continuesList ? newestNote : undefined;
+  if (continuesList(note, recentNotes[0], capturedAt)) {
+    return recentNotes[0];
+  }
+  // "Add tea to the list" means the shopping list, and "add ironing to my list" does not.
+  return note.listName === '' && note.notebook === NOTEBOOK_NAMES.shopping
+    ? findNamedList(recentNotes, 'shopping')
+    : undefined;
 }

@@ -1,5 +1,5 @@
 import { getAction } from '../wording/actions';
-import { PREDICATE_VERBS } from '../wording/grammarWords';
+import { isFiniteVerb } from '../wording/grammarWords';
 import {
   STOP_WORDS,
   TIME_WORDS,
@@ -12,11 +12,12 @@ import { FILLER_TERMS, getTerm } from './terms';
 const CLAUSE_BOUNDARY =
   /[,;!?()]|[:–—] |(?:\b(?:because|before|after|when|while|if|so|but) )/;
 const SENTENCE_END = /([a-z\d]{4}|\d)\. /g;
+const VERB_AFTER_NOUN = /..[^e]ed$|^(?:look|seem|smell|left|broke|ran)$/;
 const PROHIBITION = /^(?:don't|dont|do not|never|no need to) /;
 
 function isPredicate(word, phrase) {
   return (
-    PREDICATE_VERBS.has(word) || (phrase.length > 0 && /..[^e]ed$/.test(word))
+    isFiniteVerb(word) || (phrase.length > 0 && VERB_AFTER_NOUN.test(word))
   );
 }
 
@@ -40,9 +41,18 @@ function groupPhrases(words) {
     .filter(phrase => phrase.length > 0);
 }
 
+/** "Water bill is due" opens with a noun, though "water" can be a verb. */
+function opensWithSubject([, secondWord, thirdWord]) {
+  return (
+    isFiniteVerb(secondWord) ||
+    (!STOP_WORDS.has(secondWord) && isFiniteVerb(thirdWord))
+  );
+}
+
 /** An unlisted verb shows itself by the article after it: "descale the kettle". */
-function getLeadingAction([firstWord, secondWord]) {
-  if (secondWord === undefined) {
+function getLeadingAction(words) {
+  const [firstWord, secondWord] = words;
+  if (secondWord === undefined || opensWithSubject(words)) {
     return undefined;
   }
   const takesObject =
@@ -57,9 +67,9 @@ function listTerms(phrases) {
 }
 
 /**
- * Describes a note or title for comparison: the `action` of its leading verb, if
- * it has one; the `phrases` that follow, as lists of `{word, term}`; their
- * `terms`; and the `mainTerms`, which are those of the first clause.
+ * Describes a note or title for comparison: the `action` and `verbTerm` of its
+ * leading verb, if it has one; the `phrases` that follow, as lists of
+ * `{word, term}`; their `terms`; and the `mainTerms` of the first clause.
  */
 export function parseStatement(text) {
   const plainText = rewriteIdioms(normalizeCase(text));
@@ -73,6 +83,7 @@ export function parseStatement(text) {
   const phrases = [...mainPhrases, ...clauses.slice(1).flatMap(groupPhrases)];
   return {
     action,
+    verbTerm: action && getTerm(clauses[0][0]),
     isProhibition: PROHIBITION.test(plainText),
     words: clauses.flat(),
     phrases,

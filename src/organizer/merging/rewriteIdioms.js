@@ -1,16 +1,20 @@
 const PARTICIPLE = '(\\w{2,}[^e ]ed|done|cut|sent|paid)';
 
-/** Applied in order: the first three remove wording that precedes the verb. */
+/** Applied in order: the first ones remove wording that precedes the verb. */
 const REWRITES = [
   [/^(?:(?:i|we|i'm|we're|i've|we've|are|am|still|really|just) )+/, ''],
   [/^(?:(?:want|forgot|keep \w+ing|going|try|time) to|haven't|didn't) /, ''],
   [/^(?:go (?:and )?(?!to |for )|(?:start|finish|keep) (?=\w+ing ))/, ''],
-  [/^(?:don't forget|remember) /, ''],
+  [/^(?:make sure|let's|maybe) /, ''],
+  [/^(?:don't forget|remember) (?:the )?/, 'the '],
+  [/^(?:used|finished|down to) (?:up )?the last (?:of )?/, 'buy '],
   [/^(?:nearly |almost |all |run |ran |running )?(?:out of|low on) /, 'buy '],
-  [/^(?:there's no|no more) (.+?)(?: left\b|$)/, 'buy $1'],
+  [/^(?:there's no|no more|no(?= .+ left\b)) (.+?)(?: left\b|$)/, 'buy $1'],
   [/^(?:stock up on |pick up (?=an? |some |more |new ))/, 'buy '],
   [/^(?:add|put) (.+) (?:to|on) \w+ (?:shopping |grocery )?list\b/, 'buy $1'],
   [/^pick (?:up |(.+?) up\b)/, 'collect $1'],
+  [/\b(?:pick(?:ing|ed) up|pick-?up)\b/, 'collecting'],
+  [/^get rid of /, 'cancel '],
   [/^give (.+?) a (call|ring|wash|clean)\b/, '$2 $1'],
   [/^(?:take|bring|give|send) (.*?)\bback\b/, 'return $1'],
   [/^(?:get back to|write back to) /, 'reply '],
@@ -30,7 +34,9 @@ const REWRITES = [
   [/^look (?:at|for|into|up) /, 'find '],
   [/^(?:put|take) (.*?)\bout\b/, 'take $1'],
   [/^go to /, 'visit '],
+  [/'s \w+ing (?=up|out|low|down|again)/, ' is '],
   [/\brunning (?:out|low)\b/, ''],
+  [/(day|tomorrow|tonight|week|month|year)'s\b/, '$1'],
   [/\bon (?:the|my) way(?: home| back| to \w+)?/, ''],
   [/\b(?:at|from) the (?:store|shops?|supermarket)\b/, ''],
   [

@@ -78,7 +78,7 @@ const CANONICAL_STEMS = new Map(
 /** Evens out the spellings that speech recognition gives one name: Sara, Sarah; Jon, John. */
 function normalizeSpelling(word) {
   return word
-    .replace('ph', 'f')
+    .replace(/ph|v/, 'f')
     .replace(/^ch?(?=[aorl])/, 'k')
     .replace(/([aeo])h(?![aeiou])/, '$1');
 }
@@ -100,12 +100,12 @@ function createTermSet(list) {
 export const FILLER_TERMS = createTermSet(`
   appointment reservation number deadline due date time new fresh extra few
   couple dozen quick annual usual urgent ready overdue low nearly almost finally
-  sometime first`);
+  sometime first remind`);
 
 /** Nouns that a restated task may add or omit: "pay the gas" and "pay the gas bill". */
 export const OPTIONAL_TERMS = createTermSet(`
   bill payment fee membership subscription form paperwork application checkup
-  carton loaf`);
+  account profile class lesson session visit trip carton loaf load`);
 
 /** Subjects of many unrelated notes, so that sharing one shows nothing. */
 export const BROAD_TERMS = createTermSet(`

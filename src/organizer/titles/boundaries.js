@@ -5,7 +5,7 @@ import {
 } from '../../parsing/tokens/vocabulary';
 import { createWordSet } from '../../parsing/tokens/wordLists';
 import { isContactVerb, isTaskVerb } from '../wording/actions';
-import { NEGATIONS, PARTICLES, PREDICATE_VERBS } from '../wording/grammarWords';
+import { NEGATIONS, PARTICLES, isFiniteVerb } from '../wording/grammarWords';
 
 // Each exported rule takes a sentence as `tokens` of `{text, word}`, and judges a
 // cut before `tokens[index]`.
@@ -33,17 +33,17 @@ const DANGLING_WORDS = new Set([
   ...AUXILIARY_VERBS,
   ...NEGATIONS,
   ...createWordSet(`
-    a an the my our your their i we to of for with at from about next based according just only
-    even right what that said says think thinking thought know wonder wondering
-    remember forget sure more minutes hour hours day days week`),
+    a an the my our your their i we to of for with at from about next based
+    according just only even right what that said says think thinking thought
+    know wonder wondering remember forget sure more minutes hour hours day days week`),
 ]);
 
 function endsWithComma(token) {
   return token.text.endsWith(',');
 }
 
-function isFiniteVerb({ word }) {
-  return AUXILIARY_VERBS.has(word) || PREDICATE_VERBS.has(word);
+function isVerbToken({ word }) {
+  return isFiniteVerb(word);
 }
 
 function startsClause([token, nextToken]) {
@@ -60,7 +60,15 @@ function hasNegation(tokens) {
 
 /** Tells whether `tokens` assert or deny something, unlike a bare phrase. */
 export function hasPredicate(tokens) {
-  return tokens.some(isFiniteVerb) || hasNegation(tokens);
+  return tokens.some(isVerbToken) || hasNegation(tokens);
+}
+
+/** Without what follows, "Don't leave before six" and "Sell it, but not yet" would mislead. */
+function startsRestriction(tokens, index) {
+  const { word } = tokens[index];
+  return word === 'but'
+    ? ['not', 'only'].includes(tokens[index + 1]?.word)
+    : CONDITION_WORDS.has(word) && hasNegation(tokens.slice(0, index));
 }
 
 /** Tells whether the tokens before `index` can stand alone. */
@@ -73,13 +81,9 @@ export function isCompleteBefore(tokens, index) {
   const quoteCount = tokens
     .slice(0, index)
     .flatMap(({ text }) => text.match(/["“”()]/g) ?? []).length;
-  // "Sell the shares, but not yet" must not become "Sell the shares".
-  const isRestricted =
-    tokens[index].word === 'but' &&
-    ['not', 'only'].includes(tokens[index + 1]?.word);
   return (
     !DANGLING_WORDS.has(lastWord) &&
-    !isRestricted &&
+    !startsRestriction(tokens, index) &&
     !lacksObject &&
     quoteCount % 2 === 0
   );
@@ -95,7 +99,7 @@ function isInnerComma(tokens, index) {
   const followsNegation = hasNegation(head.filter(endsWithComma));
   const precedesMainVerb = tokens.some(
     (token, other) =>
-      other >= index && isFiniteVerb(token) && endsWithComma(tokens[other - 1]),
+      other >= index && isVerbToken(token) && endsWithComma(tokens[other - 1]),
   );
   const isAppositive =
     precedesMainVerb && tokens.filter(endsWithComma).length > 1;
@@ -116,7 +120,7 @@ export function hasPauseAt(tokens, index) {
     !isInnerComma(tokens, index) &&
     (AFTERTHOUGHT_WORDS.has(remark[0].word) ||
       startsClause(remark) ||
-      remark.slice(1).some(isFiniteVerb))
+      remark.slice(1).some(isVerbToken))
   );
 }
 
@@ -139,33 +143,37 @@ export function hasDetailAt(tokens, index) {
   );
 }
 
+/** Tells whether a conjunction between `head` and `rest` joins clauses, not words. */
+function joinsClauses(head, rest) {
+  // In "see if we can come and bring Al", the second verb is part of the question.
+  if (head.slice(1).some(({ word }) => word === 'if' || word === 'whether')) {
+    return false;
+  }
+  return (
+    AFTERTHOUGHT_WORDS.has(rest[0].word) ||
+    (rest.length > 2 && startsClause(rest)) ||
+    (hasPredicate(head) && rest.slice(1, 4).some(isVerbToken))
+  );
+}
+
 /** A further clause, or the topic of a call. */
 export function hasClauseAt(tokens, index) {
   const { word } = tokens[index];
+  const firstWord = tokens[0].word;
   const rest = tokens.slice(index + 1);
   if (['about', 'regarding', 're'].includes(word)) {
-    return isContactVerb(tokens[0].word) || tokens[1].word === 'with';
+    return isContactVerb(firstWord) || tokens[1].word === 'with';
   }
   if (index < 3 || rest.length < 2) {
     return false;
   }
   if (CONJUNCTIONS.has(word)) {
-    const joinsStatements =
-      hasPredicate(tokens.slice(0, index)) &&
-      rest.slice(1, 4).some(isFiniteVerb);
-    return (
-      AFTERTHOUGHT_WORDS.has(rest[0].word) ||
-      startsClause(rest) ||
-      joinsStatements
-    );
+    return joinsClauses(tokens.slice(0, index), rest);
   }
   if (word === 'to') {
-    return tokens[0].word === 'call' && isTaskVerb(rest[0].word);
+    return firstWord === 'call' && isTaskVerb(rest[0].word);
   }
-  // "Don't leave before six" must not become "Don't leave".
-  const limitsNegation =
-    CONDITION_WORDS.has(word) && hasNegation(tokens.slice(0, index));
-  return SUBORDINATORS.has(word) && !limitsNegation;
+  return SUBORDINATORS.has(word) && !(firstWord === 'ask' && word === 'if');
 }
 
 /** The start of any phrase: the last resort for a sentence too long for a title. */

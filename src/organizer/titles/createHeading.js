@@ -25,10 +25,13 @@ function splitMoneyNote({ content, money }) {
   const shownWords = money.flatMap(({ label, raw }) =>
     splitWords(`${label} ${raw}`),
   );
-  const hasDetails = selectTopicWords(splitWords(content)).some(
+  const otherWords = selectTopicWords(splitWords(content)).filter(
     word => !shownWords.includes(word) && !PAYMENT_WORDS.has(word),
   );
-  return { head: labels.join(', '), tail: hasDetails ? content : '' };
+  return {
+    head: labels.join(', '),
+    tail: otherWords.length > 1 ? content : '',
+  };
 }
 
 /** The card shows the items, so a long list is named instead of repeated. */
@@ -40,7 +43,9 @@ function findListTitle({ content, listItems, listName }) {
     return `${listName} list`;
   }
   const label = LIST_LABEL.exec(content)?.[1];
-  if (label || content.length <= PREFERRED_TITLE_LENGTH) {
+  const isShort =
+    listItems.length <= 2 || content.length <= PREFERRED_TITLE_LENGTH;
+  if (label || isShort) {
     return label;
   }
   const [opening] = content.toLowerCase().split(listItems[0].toLowerCase());

@@ -11,7 +11,7 @@ const LOWERCASE_PRONOUN_I = /(^|\s)i(?=\s|['’])/g;
 const CASE_SENSITIVE_START = /^(?:[a-z][A-Z]|\S+[.@/]\w)/;
 
 const SUMMARY_CONNECTIVE =
-  /^(?:[\s,.;:]+|[-–—] |(?:and|oh|also|okay|anyway|yeah|like),? )+/i;
+  /^(?:[\s,.;:]+|[-–—] |(?:and|so(?! (?:that|far|much|many))|oh|also|okay|anyway|yeah|like),? )+/i;
 
 function applySentenceCase(text) {
   return CASE_SENSITIVE_START.test(text) ? text : capitalizeFirstLetter(text);

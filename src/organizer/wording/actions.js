@@ -8,12 +8,14 @@ const VERBS_BY_ACTION = {
   arrange: 'book schedule reserve arrange reschedule rebook confirm',
   ask: 'ask tell told talk speak spoke',
   call: 'call phone ring rang contact chase',
-  cancel: 'cancel quit unsubscribe terminate',
+  cancel: 'cancel quit unsubscribe terminate stop',
   check: 'check review verify inspect proofread',
   clean: 'clean wash tidy scrub wipe declutter clear',
   collect: 'collect fetch',
   complete: 'finish complete start begin continue do make made sort',
+  defrost: 'defrost thaw',
   empty: 'empty unload',
+  install: 'install fit mount assemble',
   learn: 'learn practice practise study revise rehearse',
   message: 'text email message reply respond answer ping',
   mow: 'mow cut trim prune',
@@ -23,9 +25,12 @@ const VERBS_BY_ACTION = {
   renew: 'renew refill extend',
   repair: 'fix repair mend patch',
   replace: 'replace change swap',
+  restart: 'restart reboot reset',
   run: 'run ran jog',
   search: 'find research compare',
+  sell: 'sell sold list advertise',
   send: 'send sent mail post submit ship file forward',
+  vacuum: 'vacuum hoover',
   view: 'watch see saw visit',
   write: 'write wrote written draft',
 };
@@ -33,7 +38,7 @@ const VERBS_BY_ACTION = {
 /** Every other verb that starts a task names an action of its own. */
 const OTHER_TASK_VERBS = [
   ...TASK_VERBS,
-  ...createWordSet('borrow drink dust eat help join keep lend let reset use'),
+  ...createWordSet('borrow drink dust eat help join keep lend let use'),
 ];
 
 const VERB_ACTION_PAIRS = [

@@ -1,23 +1,21 @@
+import { TASK_VERBS } from '../../parsing/intent/taskWording';
 import { isTaskVerb } from './actions';
-import { normalizeSpacing } from './words';
-
-const HESITATION = /(?:, )?\b(?:[Uu]+[mh]+|[Ee]rm+|[Hh]m+)\b(?!-)[,.…]*/g;
-const PARENTHETICAL_FILLER = /, (?:like|you know|i mean|basically),/gi;
-const STUTTER = /\b(i|the|a|to|and|my|we)(?:,? +\1\b(?!['’-]))+/gi;
 
 const CREATE = '(?:set ?up|set|create|make|add|schedule|put in|give me|i need)';
 const REMINDER = '(?:an? )?(?:\\w+ )?(?:reminder|alarm|alert)';
 const LINK = '(?:to|that|saying|(?:about|of|for)(?: the| my)?)';
+const TASK_VERB = `(?:${[...TASK_VERBS].join('|')})`;
 const EMPHASIS = '(?:(?:really|still|also|just|probably|definitely) )*';
 const OBLIGATION = '(?:(?:need|have|got|ought) to|gotta|must|should)';
 const TASK_LIST =
-  '(?:to[- ]?do list|to[- ]?dos|list of (?:\\w+ to do|chores|tasks)|reminders|calendar|schedule)';
+  '(?:to[- ]?do list|to[- ]?dos|list(?: of (?:\\w+ to do|chores|tasks)|(?! of))|reminders|calendar|schedule)';
 
 /** Wording that comes before the content of a note. */
 const LEAD_INS = [
   '(?:um+|uh+|er|erm|hm+)(?=,)',
-  '(?:ok|okay|oh(?: my (?:god|gosh))?|hey|yeah|alright|anyway|actually|basically|and|also|please|pls|plz)',
-  '(?:well|right|like|listen|look|hi|yes|now|honestly|the thing is|no,? wait|(?:it )?turns out|you know|i mean)(?=,)',
+  '(?:ok|okay|oh(?: my god| man| shoot)?|hey|yeah|alright|anyway|actually|basically|and|also|please|pls|plz)',
+  '(?:well|right|like|listen|look|hi|yes|now|honestly|the thing is|(?:no,? )?wait|(?:it )?turns out|you know|i mean)(?=,)',
+  '(?:like|right|wait|well)(?= (?:i|we|it|my|just|did|what|so)\\b)',
   'so(?! (?:far|much|many|glad|happy|proud|tired|sad|excited|grateful)\\b)',
   "(?:let me (?:think|see)|let's see|one more thing|quick one)(?=[,.:])",
   '(?:by the way|before i forget|what happened was|while i remember)',
@@ -37,7 +35,7 @@ const LEAD_INS = [
   '(?:todo|(?:to[- ]do|task)(?=:))',
   `(?:i|we)(?:'ve)? ${EMPHASIS}${OBLIGATION}(?! (?:have|be|not|never|say|admit|know)\\b)`,
   `${EMPHASIS}(?:(?:need|have|got) to|gotta)(?! (?:be|know)\\b)`,
-  '(?:really|probably|definitely)(?= (?:get|go|call|book|start|buy)\\b)',
+  `(?:like|right|just|really|probably|definitely)(?= (?!turn)${TASK_VERB}\\b)`,
   'i (?:was (?:just )?thinking|just (?:remembered|realized))(?! about| of)(?: that)?',
 ];
 const LEAD_IN = new RegExp(
@@ -54,16 +52,6 @@ const NEGATED_TASK = /^not (?:to )?(\w+)/;
 const POLITE_QUESTION = /^(?:\w+,? )?(?:can|could|will|would) you /i;
 const SIGN_OFF = /(?:,? please|[,.] (?:thanks|thank you|okay|yeah))[.!?]*$/i;
 const LEADING_PUNCTUATION = /^[\s,.;:…]+/;
-
-/** Removes the sounds and repeats that dictation leaves in `text`. */
-export function removeHesitations(text) {
-  return normalizeSpacing(
-    text
-      .replace(HESITATION, ' ')
-      .replace(PARENTHETICAL_FILLER, ' ')
-      .replace(STUTTER, '$1'),
-  );
-}
 
 /** Removes the wording that precedes the content of `text`. */
 export function removeLeadIns(text) {

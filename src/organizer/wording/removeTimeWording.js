@@ -4,7 +4,11 @@ import { findTimeSpans } from '../../parsing/times/findTimeSpans';
 import { NEGATIONS } from './grammarWords';
 import { normalizeSpacing, splitWords } from './words';
 
+const CLAUSE_START = /^ (?:i|we|it['’]s|that['’]s)\b/i;
 const CLAUSE_END = /[,.;!?]\s|\n/;
+
+/** After one of these, a time belongs to the request: "set a reminder for noon". */
+const REQUEST_NOUNS = createWordSet('reminder alarm alert calendar list');
 
 /** After one of these, a time completes the phrase: "rent is due on Friday". */
 const WORDS_NEEDING_A_TIME = new Set([
@@ -36,13 +40,14 @@ function isRemovable(textBefore, timeText, textAfter) {
   const wordsBefore = splitWords(textBefore.split(CLAUSE_END).pop());
   const previousWord = wordsBefore[wordsBefore.length - 1];
   const [nextWord] = splitWords(textAfter.split(CLAUSE_END, 1)[0]);
-  if (['reminder', 'alarm', 'alert'].includes(previousWord)) {
+  if (REQUEST_NOUNS.has(previousWord)) {
     return true;
   }
   return (
     !WORDS_NEEDING_A_TIME.has(previousWord) &&
     !WORDS_FOLLOWING_A_NOUN.has(nextWord) &&
     !COMPLEMENT_PREPOSITION.test(timeText) &&
+    !/['’]s$/.test(timeText) &&
     !isNegated(wordsBefore)
   );
 }
@@ -57,7 +62,7 @@ export function removeTimeWording(text) {
       const textBefore = current.slice(0, start);
       const textAfter = current.slice(end);
       return isRemovable(textBefore, current.slice(start, end), textAfter)
-        ? `${textBefore} ${textAfter}`
+        ? textBefore + (CLAUSE_START.test(textAfter) ? ',' : ' ') + textAfter
         : current;
     },
     text,

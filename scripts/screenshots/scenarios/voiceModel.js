@@ -1,5 +1,3 @@
-import { waitForVoiceModel } from '../../../test/browser/waitForVoiceModel';
-
 /** The figures of a real model, in place of the small stand-in's. */
 const INCOMPLETE = { bytesDone: 23e6, bytesTotal: 57e6 };
 const COMPLETE = { bytesDone: 57e6, bytesTotal: 57e6 };
@@ -26,9 +24,10 @@ const STATES = {
   },
 };
 
-/** Sets the state after the stand-in's download, so that nothing changes it again. */
+/** Sets the state after the launch has checked or downloaded the stand-in, so that nothing changes it again. */
 async function showState(app, stateName) {
-  await waitForVoiceModel(app);
+  await app.page.getByRole('button').first().waitFor();
+  await app.callService('voiceModel.refreshModel');
   await app.callService('voiceModel.store.setState', {
     isReady: false,
     ...STATES[stateName],

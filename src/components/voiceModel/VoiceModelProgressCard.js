@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ProgressBar } from '../common/ProgressBar';
 
 /** @param {{model: object}} props `model` comes from `useVoiceModel`. */
 export function VoiceModelProgressCard({ model, style }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={[styles.card, style]}>
-      <View style={styles.header}>
+      <View style={!isLargeText && styles.header}>
         <AppText variant="label" aria-live="polite" style={styles.title}>
           {model.title}
         </AppText>
@@ -34,7 +36,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 8,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });

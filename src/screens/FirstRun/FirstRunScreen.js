@@ -14,14 +14,13 @@ import { CaptureIllustration } from './CaptureIllustration';
 import { FirstRunFooter } from './FirstRunFooter';
 import { PrivacySummary } from './PrivacySummary';
 
-/** On a shorter screen the illustration would push the privacy summary out of view. */
-const MIN_ILLUSTRATED_HEIGHT_POINTS = 780;
+/** On a shorter screen, each of these parts would push the privacy summary out of view. */
+const MIN_HEIGHT_POINTS = { illustration: 780, subtitle: 620 };
 
 export function FirstRunScreen() {
   const model = useVoiceModel();
   const isLargeText = useIsLargeText();
-  const isCompact =
-    useWindowDimensions().height < MIN_ILLUSTRATED_HEIGHT_POINTS;
+  const { height } = useWindowDimensions();
   const hasProblem = model.status === 'error' || model.status === 'absent';
   // With large text the footer could fill the screen, so it scrolls with the rest.
   const footer = <FirstRunFooter model={model} hasProblem={hasProblem} />;
@@ -43,11 +42,16 @@ export function FirstRunScreen() {
               title={'Just say it.\nIt files'}
               accent="itself."
             />
-            <AppText variant="bodyLarge" color="textSecondary">
-              Hold the button and speak. Your note lands in the right notebook.
-            </AppText>
+            {height >= MIN_HEIGHT_POINTS.subtitle && (
+              <AppText variant="bodyLarge" color="textSecondary">
+                Hold the button and speak. Your note lands in the right
+                notebook.
+              </AppText>
+            )}
           </View>
-          {!isCompact && <CaptureIllustration isMuted={hasProblem} />}
+          {height >= MIN_HEIGHT_POINTS.illustration && (
+            <CaptureIllustration isMuted={hasProblem} />
+          )}
           <View style={styles.privacy}>
             <PrivacySummary />
           </View>

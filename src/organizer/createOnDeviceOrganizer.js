@@ -3,9 +3,10 @@ import { analyzeNote } from './analyzeNote';
 import { loadFilingModel } from './classifier/loadFilingModel';
 import { createNotebookChooser } from './filing/createNotebookChooser';
 import { createMergeMatcher } from './merging/createMergeMatcher';
+import { writeReview } from './review/writeReview';
 import { createHeading } from './titles/createHeading';
 
-/** Creates the `Organizer` that files, titles and merges notes with no network. */
+/** Creates the `Organizer` that files, titles, merges and reviews notes with no network. */
 export function createOnDeviceOrganizer() {
   const findMergeTarget = createMergeMatcher();
   let model;
@@ -48,5 +49,5 @@ export function createOnDeviceOrganizer() {
     };
   }
 
-  return { loadModel, organize };
+  return { loadModel, organize, review: writeReview };
 }

@@ -7,6 +7,10 @@ const DOWNLOAD_WRITE_COUNT = 15;
 /** It also deletes the old model. */
 const REDOWNLOAD_WRITE_COUNT = DOWNLOAD_WRITE_COUNT + 1;
 
+// The timers of a killed process must not outlive it.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const listIndexes = count => [...Array(count).keys()];
 
 async function restartAndRefresh(services, options) {

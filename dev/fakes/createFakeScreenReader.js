@@ -7,6 +7,7 @@ export function createFakeScreenReader({ deviceLog }) {
   return {
     isEnabled: async () => isEnabled,
     announce: message => deviceLog.record('announce', message),
+    focus() {},
     onChange: changes.subscribe,
     setEnabled(value) {
       isEnabled = value;

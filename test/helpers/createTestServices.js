@@ -6,6 +6,14 @@ import { createServices } from '../../src/services/createServices';
 /** A Wednesday. */
 const DEFAULT_NOW = '2027-01-13T10:00';
 
+/** Names no server, whatever the release build configures. */
+export const testConfig = {
+  ...appConfig,
+  voiceModel: { url: null, sizeBytes: 0, sha256: null },
+  organizer: { url: null, model: null },
+  defaultOrganizerMode: 'device',
+};
+
 /**
  * Creates a fake phone with empty storage and a clock that stands at `now`.
  *
@@ -36,7 +44,7 @@ export async function createTestAdapters({
  *
  * @param {object} [options] Also takes the options of `createTestAdapters`.
  * @param {object} [options.adapters] An existing fake phone.
- * @param {object} [options.config] Overrides of `appConfig`.
+ * @param {object} [options.config] Overrides of `testConfig`.
  * @param {object} [options.settings]
  * @param {object} [options.serverOrganizer] Answers in Server mode, which it switches on.
  */
@@ -49,7 +57,7 @@ export async function createTestServices({
 } = {}) {
   const services = createServices({
     adapters: adapters ?? (await createTestAdapters(adapterOptions)),
-    config: { ...appConfig, ...config },
+    config: { ...testConfig, ...config },
   });
   await services.lifecycle.openStorage();
   if (serverOrganizer) {

@@ -1,5 +1,4 @@
 import {
-  configure,
   fireEvent,
   render,
   screen,
@@ -7,9 +6,6 @@ import {
 } from '@testing-library/react-native';
 import { App } from '../../App';
 import { createTestServices } from './createTestServices';
-
-// Rendering the whole app on a busy machine can take longer than the default second.
-configure({ asyncUtilTimeout: 15000 });
 
 /**
  * Renders the whole app on Home, after first run, and resolves with its services.

@@ -86,6 +86,7 @@ const STATEMENTS = [
   )`,
   'CREATE INDEX remindersByNote ON reminders (noteId, dueAt)',
   'CREATE INDEX remindersByUtterance ON reminders (utteranceId)',
+  'CREATE INDEX repeatingReminders ON reminders (state) WHERE repeatRule IS NOT NULL',
   `CREATE INDEX openRemindersByDueTime ON reminders (dueAt, id)
     WHERE state IN ('scheduled', 'fired', 'snoozed')`,
 

@@ -1,4 +1,3 @@
-import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
 import { draftRepository } from '../../database/repositories/draftRepository';
 import { notebookRepository } from '../../database/repositories/notebookRepository';
 import { notePreviewRepository } from '../../database/repositories/notePreviewRepository';
@@ -10,20 +9,14 @@ import { correctUtterance } from './correctUtterance';
 import { editNote } from './editNote';
 import { loadNoteDetail } from './loadNoteDetail';
 import { mergeNotes } from './mergeNotes';
+import { SUMMARY_RULE, TITLE_RULE } from './noteHeading';
 import { requireRow } from './requireRow';
 import { setNoteDone } from './setNoteDone';
 import { splitUtterance, undoMerge } from './splitUtterance';
 
-const TITLE_RULE = { label: 'A title', maxLength: MAX_TITLE_LENGTH };
-const SUMMARY_RULE = {
-  label: 'A summary',
-  maxLength: MAX_SUMMARY_LENGTH,
-  isOptional: true,
-};
-
 /** Reads notes and applies the user's changes to them. */
 export function createNotesService(dependencies) {
-  const { database, clock, photos } = dependencies;
+  const { database, clock, organizing, photos } = dependencies;
 
   function updateHeading(noteId, { title, summary }) {
     return editNote(dependencies, noteId, async () => ({
@@ -68,7 +61,9 @@ export function createNotesService(dependencies) {
       mergeNotes(dependencies, sourceNoteId, targetNoteId),
     undoMerge: utteranceId => undoMerge(dependencies, utteranceId),
     splitUtterance: utteranceId => splitUtterance(dependencies, utteranceId),
-    correctUtterance: (utteranceId, text) =>
-      correctUtterance(dependencies, utteranceId, text),
+    async correctUtterance(utteranceId, text) {
+      await correctUtterance(dependencies, utteranceId, text);
+      organizing.processQueue();
+    },
   };
 }

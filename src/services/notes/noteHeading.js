@@ -1,5 +1,16 @@
-import { MAX_FALLBACK_TITLE_LENGTH } from '../../constants/limits';
+import {
+  MAX_FALLBACK_TITLE_LENGTH,
+  MAX_SUMMARY_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../constants/limits';
 import { collapseWhitespace, truncateText } from '../../utils/text';
+
+export const TITLE_RULE = { label: 'A title', maxLength: MAX_TITLE_LENGTH };
+export const SUMMARY_RULE = {
+  label: 'A summary',
+  maxLength: MAX_SUMMARY_LENGTH,
+  isOptional: true,
+};
 
 /** The title and summary of a text that no organizer has titled. */
 export function createFallbackHeading(text) {

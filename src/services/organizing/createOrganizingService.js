@@ -118,15 +118,23 @@ export function createOrganizingService(dependencies) {
     processQueue();
   }
 
-  /** Retries now, on each reconnect and on each return to the foreground. Returns the function that stops it. */
+  /** Retries now, on reconnect, on return to the foreground and when the organizer changes. Returns the function that stops it. */
   function start() {
     retryFailedNotes();
     const subscriptions = [
       connectivity.onReconnect(retryFailedNotes),
       appState.onForeground(retryFailedNotes),
+      settings.store.subscribe((current, previous) => {
+        if (
+          current.aiEnabled !== previous.aiEnabled ||
+          current.organizerMode !== previous.organizerMode
+        ) {
+          retryFailedNotes();
+        }
+      }),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }
 
-  return { processQueue, organizeNote, start };
+  return { processQueue, retryFailedNotes, organizeNote, start };
 }

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './src/components/common/Toast';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { NowProvider } from './src/context/NowContext';
+import { ScreenReaderProvider } from './src/context/ScreenReaderContext';
 import { ServicesProvider } from './src/context/ServicesContext';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { CrashScreen } from './src/screens/Startup/CrashScreen';
@@ -23,7 +24,9 @@ export function App({ services }) {
               >
                 <StartupGate>
                   <NowProvider>
-                    <AppNavigation />
+                    <ScreenReaderProvider>
+                      <AppNavigation />
+                    </ScreenReaderProvider>
                   </NowProvider>
                 </StartupGate>
               </ErrorBoundary>

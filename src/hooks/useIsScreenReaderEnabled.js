@@ -1,14 +1,6 @@
-import { useEffect, useState } from 'react';
-import { useServices } from '../context/ServicesContext';
+import { useContext } from 'react';
+import { ScreenReaderContext } from '../context/ScreenReaderContext';
 
 export function useIsScreenReaderEnabled() {
-  const { screenReader, errors } = useServices();
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    screenReader.isEnabled().then(setIsEnabled, errors.logError);
-    return screenReader.onChange(setIsEnabled);
-  }, [screenReader, errors]);
-
-  return isEnabled;
+  return useContext(ScreenReaderContext);
 }

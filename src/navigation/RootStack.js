@@ -14,7 +14,11 @@ import { MainTabs } from './MainTabs';
 const Stack = createNativeStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, orientation: 'portrait_up' };
-const PHOTO_VIEWER_OPTIONS = { animation: 'fade' };
+// A swipe to the previous photo must not close the viewer.
+const PHOTO_VIEWER_OPTIONS = {
+  animation: 'fade',
+  fullScreenGestureEnabled: false,
+};
 // Only the long press leaves Driving mode, so that a stray swipe does not.
 const DRIVING_OPTIONS = {
   animation: 'fade',

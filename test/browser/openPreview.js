@@ -51,6 +51,9 @@ async function preparePhone(
   await app.callService('settings.update', {
     hasCompletedFirstRun: !isFirstRun,
   });
+  if (!isFirstRun) {
+    await app.callService('voiceModel.refreshModel');
+  }
   if (hasSampleNotes) {
     await app.page.evaluate('window.saykeep.loadSampleNotes()');
   }

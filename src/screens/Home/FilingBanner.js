@@ -1,7 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { AppText } from '../../components/common/AppText';
@@ -10,7 +10,6 @@ import { IconButton } from '../../components/common/IconButton';
 import { MoveSheet } from '../../components/notebook/MoveSheet';
 import { NOTEBOOK_ICONS } from '../../components/notebook/notebookIcons';
 import { useNow } from '../../context/NowContext';
-import { useServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { useStyles } from '../../hooks/useStyles';
@@ -19,13 +18,13 @@ import { BannerActions } from './BannerActions';
 import { BannerCountdown } from './BannerCountdown';
 import { describeFiling } from './describeFiling';
 import { useBannerEntrance } from './useBannerEntrance';
+import { useFilingFeedback } from './useFilingFeedback';
 
 const ICON_BY_STATUS = { organizing: Sparkles, merged: Layers };
 
 /** Says where a capture went. It leaves by itself, except while a screen reader is on. */
 export function FilingBanner({ filing, onDismiss }) {
   const styles = useStyles(buildStyles);
-  const { haptics, screenReader } = useServices();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const entranceStyle = useBannerEntrance();
   const [isMoving, setIsMoving] = useState(false);
@@ -34,20 +33,10 @@ export function FilingBanner({ filing, onDismiss }) {
     formatter: useFormatter(),
     now: useNow(),
   });
-  const announcement = [title, ...details].join('. ');
   const isCountingDown =
     status !== 'organizing' && !isMoving && !isScreenReaderEnabled;
 
-  useEffect(
-    () => screenReader.announce(announcement),
-    [screenReader, announcement],
-  );
-
-  useEffect(() => {
-    if (status === 'filed' || status === 'merged') {
-      haptics.trigger('success');
-    }
-  }, [haptics, status]);
+  useFilingFeedback(status, [title, ...details].join('. '));
 
   return (
     <Animated.View style={[styles.banner, entranceStyle]}>

@@ -4,7 +4,9 @@ import { AppText } from '../../components/common/AppText';
 import { buildCardStyle } from '../../components/common/Card';
 import { IconLabel } from '../../components/common/IconLabel';
 import { Touchable } from '../../components/common/Touchable';
+import { AmountText } from '../../components/money/AmountText';
 import { MergeCount } from '../../components/note/MergeCount';
+import { NoteTitle } from '../../components/note/NoteTitle';
 import { PhotoImage } from '../../components/note/PhotoImage';
 import { ReminderLabel } from '../../components/note/ReminderLabel';
 import { NotebookChip } from '../../components/notebook/NotebookChip';
@@ -16,8 +18,8 @@ import { sumByCurrency } from '../../utils/sumByCurrency';
 import { ChecklistPreview } from './ChecklistPreview';
 import { getNoteStatus } from './getNoteStatus';
 
-/** A longer amount does not fit half a small screen at the large size. */
-const MAX_LARGE_AMOUNT_LENGTH = 9;
+/** A greater amount does not fit half a small screen at the large size. */
+const MAX_LARGE_AMOUNT_MINOR = 100_000;
 
 export function NoteCard({ note, isHighlighted }) {
   const styles = useStyles(buildStyles);
@@ -25,17 +27,12 @@ export function NoteCard({ note, isHighlighted }) {
   const now = useNow();
   const { formatSignedMoney, formatDayAndTime } = useFormatter();
   const status = getNoteStatus(note);
-  const totals = sumByCurrency(note.moneyEntries).map(
-    ({ totalMinor, currency }) => ({
-      text: formatSignedMoney(totalMinor, currency),
-      color: totalMinor > 0 ? 'success' : 'textPrimary',
-    }),
-  );
+  const totals = sumByCurrency(note.moneyEntries);
   const hasChecklist = note.checklistItems.length > 0;
   const labelParts = [
     note.title,
     note.summary,
-    ...totals.map(total => total.text),
+    ...totals.map(total => formatSignedMoney(total.totalMinor, total.currency)),
     note.nextReminderAt &&
       `Reminder ${formatDayAndTime(note.nextReminderAt, now)}`,
     status?.label,
@@ -52,26 +49,18 @@ export function NoteCard({ note, isHighlighted }) {
         <PhotoImage filePath={note.photoPath} style={styles.photo} />
       )}
       <View style={styles.body}>
-        <AppText
-          variant="cardTitle"
-          color={note.isDone ? 'textSecondary' : 'textPrimary'}
-          numberOfLines={2}
-          style={note.isDone && styles.doneTitle}
-        >
-          {note.title}
-        </AppText>
-        {totals.map(({ text, color }) => (
-          <AppText
-            key={text}
+        <NoteTitle isDone={note.isDone}>{note.title}</NoteTitle>
+        {totals.map(({ totalMinor, currency }) => (
+          <AmountText
+            key={currency}
+            signedAmountMinor={totalMinor}
+            currency={currency}
             variant={
-              text.length > MAX_LARGE_AMOUNT_LENGTH ? 'cardTitle' : 'title2'
+              Math.abs(totalMinor) < MAX_LARGE_AMOUNT_MINOR
+                ? 'title2'
+                : 'cardTitle'
             }
-            color={color}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {text}
-          </AppText>
+          />
         ))}
         {hasChecklist && <ChecklistPreview items={note.checklistItems} />}
         {!hasChecklist && note.summary !== '' && (
@@ -100,7 +89,6 @@ const buildStyles = theme => ({
   },
   photo: { height: 96 },
   body: { gap: 5, padding: 12 },
-  doneTitle: { textDecorationLine: 'line-through' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,15 +6,17 @@ import { LoadingState } from '../../components/common/LoadingState';
 import { useServices } from '../../context/ServicesContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { CARD_GAP, SCREEN_MARGIN } from '../../theme/layout';
+import {
+  CARD_GAP,
+  KEEP_SCROLL_OFFSET,
+  SCREEN_MARGIN,
+} from '../../theme/layout';
 import { HomeEmptyState } from './HomeEmptyState';
 import { NoteCard } from './NoteCard';
 import { TodaySummary } from './TodaySummary';
 import { VoiceModelNotice } from './VoiceModelNotice';
 
 const CAPTURE_BAR_CLEARANCE = 120;
-// A new note must push the others down rather than appear above the viewport.
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 const getNoteKey = note => note.id;
 

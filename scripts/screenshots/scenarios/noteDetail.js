@@ -1,3 +1,5 @@
+import { dictate } from '../../../test/browser/dictate';
+
 const VET_NOTE = 'Vet visit for Miso';
 const LIST_NOTE = 'Weekend groceries';
 const FULL_NOTE_TEXTS = [
@@ -100,6 +102,10 @@ const contentScenarios = [
 ];
 
 const editingScenarios = [
+  onSampleNote('note-added-by-voice', LIST_NOTE, async app => {
+    await dictate(app, 'Also tomatoes and basil');
+    await app.waitForText('Added to this note');
+  }),
   onSampleNote('note-more-menu', VET_NOTE, app => app.press('More')),
   onSampleNote('note-edit-heading', VET_NOTE, app => app.pressText(VET_NOTE)),
   onNewNote('note-edit-heading-invalid', ['Buy cat food'], {
@@ -130,12 +136,9 @@ const editingScenarios = [
       await app.waitForText('Merged into this note');
     },
   }),
-  onSampleNote('note-delete-confirmation', VET_NOTE, async app => {
-    if (!(await app.getControl('Delete').isVisible())) {
-      await app.press('More');
-    }
-    await app.press('Delete');
-  }),
+  onSampleNote('note-delete-confirmation', VET_NOTE, app =>
+    pressControls(app, 'More', 'Delete'),
+  ),
   onNewNote('note-deleted-while-open', ['Buy cat food'], {
     run: (app, note) => app.callService('notes.deleteNote', note.id),
   }),

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     marginHorizontal: SCREEN_MARGIN,
     marginTop: 14,
   },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: 8 },
 });

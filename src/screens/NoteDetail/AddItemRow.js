@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppTextInput } from '../../components/common/AppTextInput';
 import { ErrorText } from '../../components/common/ErrorText';
@@ -12,9 +13,10 @@ import { fontFamilies } from '../../theme/typography';
 
 /**
  * The input at the end of a checklist, with `children` at its right. Return adds the item
- * and keeps the keyboard open; leaving the input adds it too, so that no text is lost.
+ * and keeps the keyboard open; leaving the input or the screen adds it too, so that no text is lost.
  */
 export function AddItemRow({ noteId, autoFocus, children }) {
+  const navigation = useNavigation();
   const { colors } = useAppTheme();
   const { checklists } = useServices();
   const [text, setText] = useState('');
@@ -26,6 +28,11 @@ export function AddItemRow({ noteId, autoFocus, children }) {
       setText('');
     },
     { isInline: true },
+  );
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', add.run),
+    [navigation, add.run],
   );
 
   return (

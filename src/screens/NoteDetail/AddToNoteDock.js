@@ -10,11 +10,8 @@ import { BottomFade } from '../../components/common/BottomFade';
 import { showToast } from '../../components/common/Toast';
 import { MAX_UTTERANCES_PER_NOTE } from '../../constants/limits';
 
-/** Bottom padding, above the safe area, that lets content scroll clear of the dock. */
-export const DOCK_CLEARANCE_POINTS = 120;
-
-/** Adds a spoken or typed sentence to `note`. */
-export function AddToNoteDock({ note }) {
+/** Adds a spoken or typed sentence to `note`. It floats, and reports its height so that content can scroll clear of it. */
+export function AddToNoteDock({ note, onHeightChange }) {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const [isTyping, setIsTyping] = useState(false);
@@ -35,7 +32,10 @@ export function AddToNoteDock({ note }) {
   }
 
   return (
-    <View style={[styles.dock, { paddingBottom: bottom + 8 }]}>
+    <View
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      style={[styles.dock, { paddingBottom: bottom + 8 }]}
+    >
       <BottomFade />
       <CaptureBar
         noteId={note.id}

@@ -56,7 +56,7 @@ export const ChecklistRow = memo(ChecklistRowContent);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   item: { flex: 1, paddingHorizontal: 14, paddingVertical: 8 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   checkedText: { textDecorationLine: 'line-through' },
   remove: { marginRight: 8 },
 });

@@ -33,11 +33,10 @@ export function CorrectionSheet({ utterance, onClose }) {
         autoFocus
         value={text}
         onChangeText={setText}
-        characterLimit={maxLength}
         errorMessage={error?.message}
       />
       <AppText variant="footnote" color="textSecondary" style={styles.hint}>
-        Its reminders, amounts and list items follow your changes.
+        Reminders, amounts and lists update too.
       </AppText>
     </EditSheet>
   );

@@ -9,8 +9,9 @@ import { EditSheet } from './EditSheet';
 /** Edits a note's title and summary. */
 export function HeadingSheet({ note, onClose }) {
   const { notes } = useServices();
-  const [title, setTitle] = useState(note.title);
-  const [summary, setSummary] = useState(note.summary);
+  // A field that the user has not changed follows a late organizer result or a merge.
+  const [changes, setChanges] = useState({});
+  const { title, summary } = { ...note, ...changes };
   const titleError = findTextError(sanitizeLine(title), TITLE_RULE);
   const summaryError = findTextError(sanitizeLine(summary), SUMMARY_RULE);
 
@@ -27,7 +28,7 @@ export function HeadingSheet({ note, onClose }) {
         label="Title"
         autoFocus
         value={title}
-        onChangeText={setTitle}
+        onChangeText={text => setChanges({ ...changes, title: text })}
         characterLimit={TITLE_RULE.maxLength}
         errorMessage={titleError?.message}
       />
@@ -36,7 +37,7 @@ export function HeadingSheet({ note, onClose }) {
         placeholder="Optional"
         multiline
         value={summary}
-        onChangeText={setSummary}
+        onChangeText={text => setChanges({ ...changes, summary: text })}
         characterLimit={SUMMARY_RULE.maxLength}
         errorMessage={summaryError?.message}
       />

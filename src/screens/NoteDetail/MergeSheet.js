@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { SearchField } from '../../components/common/SearchField';
 import { Sheet } from '../../components/common/Sheet';
-import { TextField } from '../../components/common/TextField';
 import { CARD_GAP, SCREEN_MARGIN } from '../../theme/layout';
 import { MergeDialog } from './MergeDialog';
 import { MergeTargetList } from './MergeTargetList';
@@ -14,11 +14,8 @@ export function MergeSheet({ note, onClose }) {
   return (
     <>
       <Sheet title="Merge" accent="into" hasOwnList onClose={onClose}>
-        <TextField
+        <SearchField
           label="Find a note"
-          placeholder="Any word from it"
-          returnKeyType="search"
-          autoCorrect={false}
           value={searchText}
           onChangeText={setSearchText}
           style={styles.field}

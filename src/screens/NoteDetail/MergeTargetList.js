@@ -14,7 +14,7 @@ import { useNow } from '../../context/NowContext';
 import { useServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { SCREEN_MARGIN } from '../../theme/layout';
+import { KEEP_SCROLL_OFFSET, SCREEN_MARGIN } from '../../theme/layout';
 
 const NO_NOTES = {
   icon: Layers,
@@ -26,8 +26,6 @@ const NO_MATCHES = {
   title: 'No notes found',
   message: 'Try another word.',
 };
-// The best match must appear at the top rather than above the viewport.
-const KEEP_SCROLL_OFFSET = { disabled: true };
 
 /** The newest notes, or those that match `searchText`, without the note `excludedNoteId`. */
 export function MergeTargetList({ searchText, excludedNoteId, onSelect }) {

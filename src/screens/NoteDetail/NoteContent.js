@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MenuSheet } from '../../components/common/MenuSheet';
 import { Screen } from '../../components/common/Screen';
 import { ReminderSheet } from '../../components/reminder/ReminderSheet';
-import { MIN_TOUCH_SIZE } from '../../theme/layout';
+import { CARD_GAP, MIN_TOUCH_SIZE } from '../../theme/layout';
 import { ActionChips } from './ActionChips';
 import { AddButtons } from './AddButtons';
-import { AddToNoteDock, DOCK_CLEARANCE_POINTS } from './AddToNoteDock';
+import { AddToNoteDock } from './AddToNoteDock';
 import { Checklist } from './Checklist';
 import { DoneToggle } from './DoneToggle';
 import { NoteHeading } from './NoteHeading';
@@ -20,10 +19,10 @@ import { usePhotoPicker } from './usePhotoPicker';
 
 /** The screen of a loaded note. Each section appears only when the note has something for it. */
 export function NoteContent({ note, mergedNoteId }) {
-  const { bottom } = useSafeAreaInsets();
   const photoPicker = usePhotoPicker(note);
   const [isAddingReminder, setIsAddingReminder] = useState(false);
   const [hasStartedList, setHasStartedList] = useState(false);
+  const [dockHeight, setDockHeight] = useState(0);
   const addReminder = () => setIsAddingReminder(true);
 
   return (
@@ -38,9 +37,7 @@ export function NoteContent({ note, mergedNoteId }) {
       <KeyboardAwareScrollView
         bottomOffset={MIN_TOUCH_SIZE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingBottom: bottom + DOCK_CLEARANCE_POINTS,
-        }}
+        contentContainerStyle={{ paddingBottom: dockHeight + CARD_GAP }}
       >
         <NoteHeading note={note} />
         {(note.kind === 'todo' || note.isDone) && <DoneToggle note={note} />}
@@ -68,7 +65,7 @@ export function NoteContent({ note, mergedNoteId }) {
           warnsOfPastTimes={note.kind !== 'log' && note.reminders.length === 0}
         />
       </KeyboardAwareScrollView>
-      <AddToNoteDock note={note} />
+      <AddToNoteDock note={note} onHeightChange={setDockHeight} />
       {photoPicker.menuProps && <MenuSheet {...photoPicker.menuProps} />}
       {isAddingReminder && (
         <ReminderSheet

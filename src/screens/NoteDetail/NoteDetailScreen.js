@@ -27,7 +27,7 @@ function NoteLoader({ noteId }) {
         <EmptyState
           icon={FileX}
           title="This note was deleted"
-          message="Its photos and reminders were removed with it."
+          message="Its photos and reminders went with it."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       ) : (

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     paddingTop: 18,
   },
   titleRow: { flexDirection: 'row', gap: 12 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   doneTitle: { textDecorationLine: 'line-through' },
   icon: { paddingTop: 8 },
 });

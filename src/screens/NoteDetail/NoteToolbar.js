@@ -20,8 +20,8 @@ import { DeleteNoteDialog } from './DeleteNoteDialog';
 import { MergeSheet } from './MergeSheet';
 import { NotebookButton } from './NotebookButton';
 
-/** In a narrower bar, Copy and Delete move to the More menu so that the notebook's name fits. */
-const MIN_FULL_BAR_WIDTH_POINTS = 380;
+/** In a narrower bar, Delete is only in the More menu, so that the notebook's name fits. */
+const MIN_FULL_BAR_WIDTH_POINTS = 360;
 
 /** The navigation bar, with the commands that apply to the whole note. */
 export function NoteToolbar({ note, onAddReminder, onStartList }) {
@@ -39,16 +39,14 @@ export function NoteToolbar({ note, onAddReminder, onStartList }) {
     showToast('Copied', { icon: Copy });
   }
 
-  const barCommands = [
-    { label: 'Copy text', icon: Copy, onPress: copyNote },
-    {
-      label: 'Delete',
-      icon: Trash2,
-      isDestructive: true,
-      onPress: () => setOverlay('delete'),
-    },
-  ];
+  const deleteCommand = {
+    label: 'Delete',
+    icon: Trash2,
+    isDestructive: true,
+    onPress: () => setOverlay('delete'),
+  };
   const menuCommands = [
+    { label: 'Copy text', icon: Copy, onPress: copyNote },
     { label: 'Share as text', icon: ShareIcon, onPress: share.run },
     {
       label: 'Merge into another note',
@@ -62,13 +60,14 @@ export function NoteToolbar({ note, onAddReminder, onStartList }) {
       icon: ListChecks,
       onPress: onStartList,
     },
+    deleteCommand,
   ].filter(Boolean);
   const moreCommand = {
     label: 'More',
     icon: Ellipsis,
     onPress: () => setOverlay('menu'),
   };
-  const buttons = isCompact ? [moreCommand] : [...barCommands, moreCommand];
+  const buttons = isCompact ? [moreCommand] : [deleteCommand, moreCommand];
 
   return (
     <View
@@ -92,7 +91,7 @@ export function NoteToolbar({ note, onAddReminder, onStartList }) {
         <MenuSheet
           title="This"
           accent="note"
-          items={isCompact ? [...menuCommands, ...barCommands] : menuCommands}
+          items={menuCommands}
           onClose={closeOverlay}
         />
       )}

@@ -17,6 +17,9 @@ const SOURCES = {
   keyboard: { icon: KeyboardIcon, label: 'Typed' },
 };
 
+/** On a narrow screen, wraps a date and time before the hour rather than before AM or PM. */
+const joinDayPeriod = time => time.replace(/ ([AP]M)$/, '\u00A0$1');
+
 /** One utterance with its `entities` colored, `actions` beside its time, and `children` below its text. */
 export function TimelineEntry({
   utterance,
@@ -48,7 +51,7 @@ export function TimelineEntry({
             accessibilityLabel={`${source.label} ${time}`}
             style={styles.time}
           >
-            {time}
+            {joinDayPeriod(time)}
           </AppText>
           {actions}
         </View>

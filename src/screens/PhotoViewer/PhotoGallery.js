@@ -4,6 +4,8 @@ import { Gallery } from 'react-native-zoom-toolkit';
 import { PhotoPage } from './PhotoPage';
 
 const PAGE_GAP_POINTS = 16;
+/** A double tap zooms this far, which already shows every pixel of a stored photo. */
+const MAX_ZOOM_SCALE = 3;
 
 /** Photos to swipe through, and to zoom by pinch or double tap. `ref.current.setIndex` shows another. */
 export function PhotoGallery({ ref, photos, initialIndex, onIndexChange }) {
@@ -31,6 +33,7 @@ export function PhotoGallery({ ref, photos, initialIndex, onIndexChange }) {
             />
           )}
           initialIndex={initialIndex}
+          maxScale={MAX_ZOOM_SCALE}
           gap={PAGE_GAP_POINTS}
           // A decoded photo takes up to 16 MB, so only the neighbors stay loaded.
           windowSize={3}

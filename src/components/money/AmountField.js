@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet } from 'react-native';
 import { Button } from '../common/Button';
 import { TextField } from '../common/TextField';
 
@@ -16,9 +17,14 @@ export function AmountField({ currency, onPressCurrency, ...fieldProps }) {
           icon={ChevronDown}
           variant="muted"
           onPress={onPressCurrency}
+          style={styles.currency}
         />
       }
       {...fieldProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  currency: { flexDirection: 'row-reverse' },
+});

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../hooks/useFormatter';
-import { SCREEN_MARGIN } from '../../theme/layout';
+import { KEEP_SCROLL_OFFSET, SCREEN_MARGIN } from '../../theme/layout';
 import { groupBy } from '../../utils/collections';
 import { CardSegment } from '../common/CardSegment';
 import { LoadingState } from '../common/LoadingState';
@@ -54,6 +55,7 @@ export function PeriodList({
 }) {
   const formatter = useFormatter();
   const insets = useSafeAreaInsets();
+  const contentStyle = { paddingBottom: insets.bottom + SCREEN_MARGIN };
 
   function renderCell({ item: { type, period, item, isFirst, isLast } }) {
     return type === 'header' ? (
@@ -75,6 +77,15 @@ export function PeriodList({
   if (!query.data) {
     return <LoadingState isError={query.isError} onRetry={query.refetch} />;
   }
+  // FlashList cannot center an empty state in the space below its header.
+  if (query.data.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={[styles.emptyContent, contentStyle]}>
+        {header}
+        {emptyState}
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={createCells(query.data, getPeriod)}
@@ -82,11 +93,12 @@ export function PeriodList({
       getItemType={cell => cell.type}
       renderItem={renderCell}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      contentContainerStyle={contentStyle}
     />
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });

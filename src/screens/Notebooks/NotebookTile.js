@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { buildCardStyle } from '../../components/common/Card';
+import { Touchable } from '../../components/common/Touchable';
+import { NotebookBadge } from '../../components/notebook/NotebookBadge';
+import { useStyles } from '../../hooks/useStyles';
+import { radii } from '../../theme/layout';
+import { formatCount } from '../../utils/text';
+
+export function NotebookTile({ notebook, onPress }) {
+  const styles = useStyles(buildStyles);
+  const { name, noteCount } = notebook;
+  return (
+    <Touchable
+      accessibilityLabel={`${name}, ${formatCount(noteCount, 'note')}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <View style={styles.header}>
+        <NotebookBadge notebook={notebook} />
+        {noteCount > 0 && (
+          <AppText
+            variant="headline"
+            weight="semibold"
+            color="textSecondary"
+            align="right"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.count}
+          >
+            {noteCount}
+          </AppText>
+        )}
+      </View>
+      <AppText
+        variant="label"
+        color={noteCount > 0 ? 'textPrimary' : 'textSecondary'}
+        numberOfLines={2}
+        style={styles.name}
+      >
+        {name}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const buildStyles = theme => ({
+  tile: {
+    ...buildCardStyle(theme),
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 8,
+    minHeight: 100,
+    padding: 12,
+    borderRadius: radii.tile,
+  },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
+  count: { flex: 1 },
+  // Lets "Paperwork" stay on one line in the narrowest tile.
+  name: { marginRight: -8 },
+});

@@ -10,7 +10,11 @@ export function VoiceModelProgressCard({ model, style }) {
   return (
     <Card style={[styles.card, style]}>
       <View style={!isLargeText && styles.header}>
-        <AppText variant="label" aria-live="polite" style={styles.title}>
+        <AppText
+          variant="label"
+          aria-live="polite"
+          style={!isLargeText && styles.title}
+        >
           {model.title}
         </AppText>
         <AppText variant="footnote" color="textSecondary" isTabular>
@@ -36,8 +40,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: 8,
   },
-  title: { flexShrink: 1 },
+  title: { flex: 1 },
 });

@@ -29,7 +29,8 @@ export function VoiceModelCard({ style }) {
   const { hue, color, hasProgress, actionLabel } =
     APPEARANCE_BY_STATUS[model.status];
   const isUpToDate = model.status === 'ready';
-  const actionButton = actionLabel && (
+  const hasAction = actionLabel && model.failureCode !== 'offline';
+  const actionButton = hasAction && (
     <LinkButton
       label={actionLabel}
       onPress={model.downloadModel}

@@ -62,7 +62,7 @@ export function PeriodCard({ overview, onStep }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingVertical: 10 },
+  card: { gap: 8, paddingTop: 10, paddingBottom: 8 },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   heading: { flex: 1, gap: 1 },
 });

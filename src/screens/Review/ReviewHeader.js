@@ -37,11 +37,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SCREEN_MARGIN,
   },
+  // Beside the title the switch keeps its size; below it, the switch fills the line.
   title: {
-    flexGrow: 1,
+    flexGrow: 100,
     flexBasis: TITLE_WIDTH,
     marginLeft: -SCREEN_MARGIN,
     paddingRight: 0,
   },
-  periodSwitch: { flexShrink: 1, marginVertical: 4 },
+  periodSwitch: { flexGrow: 1, flexShrink: 1, marginVertical: 4 },
 });

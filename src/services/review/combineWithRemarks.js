@@ -1,6 +1,13 @@
+import { MAX_REMARK_LENGTH } from '../../api/organizerResult';
+import { countCharacters } from '../../utils/text';
 import { hasFigure } from './hasFigure';
 
 const SENTENCE_ENDING = /[.!?…]["”]?$/;
+
+/** False for a placeholder such as "None", and for a remark that the length limit cut short. */
+function isSentence(remark) {
+  return remark.includes(' ') && countCharacters(remark) < MAX_REMARK_LENGTH;
+}
 
 /**
  * Builds a Server-mode review: the phone's sentences hold every figure, and the
@@ -19,7 +26,7 @@ export function combineWithRemarks({
 }) {
   function getRemark(section, hasSubject) {
     const remark = remarks[section];
-    if (!hasSubject || remark === '' || hasFigure(remark, digest.notes)) {
+    if (!hasSubject || !isSentence(remark) || hasFigure(remark, digest.notes)) {
       return null;
     }
     return SENTENCE_ENDING.test(remark) ? remark : `${remark}.`;

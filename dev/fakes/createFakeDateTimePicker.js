@@ -6,7 +6,8 @@ const INPUT_STYLE = {
   font: '17px Inter-Medium',
   padding: 12,
   borderRadius: 16,
-  border: '1px solid',
+  border: '1px solid gray',
+  background: 'none',
 };
 
 /** An HTML input: the browser's own picker in the preview, and a plain host element in Jest. */

@@ -23,14 +23,14 @@ export function ReminderRow({
   children,
 }) {
   const navigation = useNavigation();
-  const { isChecked, toggle } = useReminderCompletion(reminder);
+  const { isChecked, toggleDone } = useReminderCompletion(reminder);
   return (
     <View style={styles.row}>
       <Touchable
         role="checkbox"
         accessibilityLabel={`Done, ${reminder.title}`}
         aria-checked={isChecked}
-        onPress={toggle}
+        onPress={toggleDone}
         style={styles.checkbox}
       >
         <Checkbox isRound isChecked={isChecked} />

@@ -22,7 +22,7 @@ function waitInForeground(appState, durationMs) {
   });
 }
 
-/** The Done checkbox of `reminder`: `toggle` fills it, then completes the reminder and offers Undo. */
+/** The Done checkbox of `reminder`: `toggleDone` fills it, then completes the reminder and offers Undo. */
 export function useReminderCompletion(reminder) {
   const { reminders, haptics, appState, clock } = useServices();
   const { formatDayAndTime } = useFormatter();
@@ -38,7 +38,8 @@ export function useReminderCompletion(reminder) {
 
   function describeCompletion() {
     if (!reminder.repeatRule) {
-      return 'Marked done';
+      // In a list the row leaves, so the toast names it.
+      return reminder.title ? `Done: ${reminder.title}` : 'Marked done';
     }
     const now = clock.now();
     const nextDueAt = getFollowingOccurrence(reminder, now);
@@ -60,5 +61,5 @@ export function useReminderCompletion(reminder) {
     reminders.restoreReminder({ ...reminder, state: 'scheduled' });
 
   const { run } = useAction(isDone ? reopenReminder : completeReminder);
-  return { isChecked: isDone || checkedKey !== null, toggle: () => run() };
+  return { isChecked: isDone || checkedKey !== null, toggleDone: () => run() };
 }

@@ -36,6 +36,21 @@ describe('adding and editing', () => {
     ).rejects.toMatchObject({ code: 'duplicateReminder' });
   });
 
+  test.each([
+    ['Pills every day at 8am', 'daily'],
+    ['Bins every Monday at 8am', 'weekly'],
+    ['Rent on the 1st of every month at 8am', 'monthly'],
+  ])('refuses the repeat that "%s" already has', async (text, frequency) => {
+    const note = await createNote(services, [text]);
+
+    await expect(
+      reminders.addReminder(
+        note.id,
+        createInput('2027-02-01T08:00', frequency),
+      ),
+    ).rejects.toMatchObject({ code: 'duplicateReminder' });
+  });
+
   test('a weekday repeat picked on a Saturday starts on Monday', async () => {
     await createReminder(services, '2027-01-16T08:00', {
       frequency: 'weekdays',

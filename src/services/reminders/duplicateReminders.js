@@ -3,13 +3,10 @@ import {
   isOpenReminder,
   isUnfinishedReminder,
 } from '../../utils/reminderState';
-import { findSupersededIds } from '../notes/supersededRows';
+import { getReminderKey } from '../notes/supersededRows';
 
-/** True when two reminders have the same key, their rule or `originalDueAt`, so that a note shows one. */
-export function areDuplicates(first, second) {
-  const reminders = [{ ...first }, { ...second, isReschedule: false }];
-  return findSupersededIds({ reminders, checklistItems: [] }).size > 0;
-}
+const areDuplicates = (first, second) =>
+  getReminderKey(first) === getReminderKey(second);
 
 async function listDuplicates(transaction, reminder) {
   const reminders = await reminderRepository.listByNote(

@@ -1,7 +1,7 @@
 import { UserFacingError } from '../../utils/errors';
 import { isOpenReminder } from '../../utils/reminderState';
 import { createRepeatRule } from '../../utils/repeatRule';
-import { areDuplicates } from './duplicateReminders';
+import { getReminderKey } from '../notes/supersededRows';
 import { getFirstOccurrence, isOccurrence } from './occurrences';
 
 /**
@@ -20,12 +20,8 @@ export function resolveRepeatRule({ dueAt, frequency }, previousRule) {
   return isOccurrence(retimedRule, dueAt) ? retimedRule : rule;
 }
 
-function hasSchedule(reminder, { dueAt, repeatRule }) {
-  return areDuplicates(
-    { ...reminder, originalDueAt: reminder.dueAt },
-    { repeatRule, originalDueAt: dueAt },
-  );
-}
+const getCurrentKey = ({ dueAt, repeatRule }) =>
+  getReminderKey({ originalDueAt: dueAt, repeatRule });
 
 /**
  * Turns the user's input into column values. Refuses a past time, and one that
@@ -45,10 +41,8 @@ export function validateSchedule(input, { now, otherReminders, previousRule }) {
   const dueAt = repeatRule
     ? getFirstOccurrence(repeatRule, input.dueAt)
     : input.dueAt;
-  const isTaken = otherReminders.some(
-    other => isOpenReminder(other) && hasSchedule(other, { dueAt, repeatRule }),
-  );
-  if (isTaken) {
+  const otherKeys = otherReminders.filter(isOpenReminder).map(getCurrentKey);
+  if (otherKeys.includes(getCurrentKey({ dueAt, repeatRule }))) {
     throw new UserFacingError(
       'This note already has a reminder at that time.',
       { code: 'duplicateReminder' },

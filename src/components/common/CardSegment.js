@@ -32,6 +32,8 @@ const buildStyles = ({ colors }) => ({
   },
   last: {
     borderBottomWidth: 1,
+    // Equal row heights: FlashList ignores a difference of 1, which leaves gaps between rows.
+    marginBottom: -1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },

@@ -49,6 +49,7 @@ export function ToastHost() {
     <View style={[styles.host, { top }]}>
       <FlashMessage
         MessageComponent={Toast}
+        autoHide={false}
         transitionConfig={fadeTransition}
         animationDuration={durationsMs.dialog}
       />
@@ -62,6 +63,12 @@ function Toast({ message: toast }) {
   const { icon, action } = toast.content;
 
   useEffect(() => screenReader.announce(toast.message), [screenReader, toast]);
+
+  // The library's own timer can start after it has unmounted.
+  useEffect(() => {
+    const timer = setTimeout(() => hideMessage(), toast.duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
 
   function runAction() {
     hideMessage();

@@ -5,7 +5,8 @@ export function getChecklistItemKey(item) {
   return item.text.toLowerCase().replace(/s$/, '');
 }
 
-function getReminderKey({ repeatRule, originalDueAt }) {
+/** Reminders with equal keys are the same reminder. */
+export function getReminderKey({ repeatRule, originalDueAt }) {
   return repeatRule ? JSON.stringify(repeatRule) : originalDueAt;
 }
 

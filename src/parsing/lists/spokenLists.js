@@ -51,7 +51,7 @@ const MAX_BARE_ITEM_TOKENS = 3;
 // A list's verb comes early; the bound keeps repetitive text linear.
 const MAX_VERB_ATTEMPT_COUNT = 4;
 
-/** "add butter to the shopping list" */
+/** "add butter to the shopping list", "add to the shopping list: butter" */
 export function readNamedListItems(tokens) {
   const verbIndex = tokens.findIndex(token => ADD_VERBS.has(token.word));
   const nounIndex = tokens.findIndex(
@@ -59,6 +59,9 @@ export function readNamedListItems(tokens) {
   );
   if (verbIndex === -1 || nounIndex === -1 || isNegated(tokens, verbIndex)) {
     return [];
+  }
+  if (tokens[verbIndex + 1].word === 'to') {
+    return readVerbItems(tokens.slice(nounIndex));
   }
   const prepositionIndex = tokens.findIndex(
     (token, index) =>

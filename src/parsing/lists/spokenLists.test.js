@@ -16,6 +16,7 @@ test.each([
 
 test.each([
   ['add butter to the shopping list', ['Butter']],
+  ['Add to shopping list: tea', ['Tea']],
   ['put rice and beans on my grocery list', ['Rice', 'Beans']],
 ])('things added to a named list: %j', (text, expected) => {
   expect(parseText(text).listItems).toEqual(expected);

@@ -2,6 +2,7 @@ import { MAX_MONEY_LABEL_LENGTH } from '../../constants/limits';
 import { formatExcerpt } from '../formatExcerpt';
 import {
   getSourceText,
+  getWord,
   isContentWord,
   isNumber,
   splitTokens,
@@ -14,6 +15,7 @@ import { AMOUNT_TRAILERS } from './moneyWords';
 const LABEL_PADDING = createWordSet(
   'like extra roughly finally went got get see',
 );
+const REQUEST_VERBS = createWordSet('add enter log note record track');
 const MASK_WORDS = new Set(Object.values(MASKS));
 
 function isWithin(index, { startIndex, endIndex }) {
@@ -25,6 +27,13 @@ function isLabelWord(token) {
     isContentWord(token) &&
     !AMOUNT_TRAILERS.has(token.word) &&
     !LABEL_PADDING.has(token.word)
+  );
+}
+
+/** The "log that I" of "log that I got 300". */
+function isRequest(fragment) {
+  return (
+    REQUEST_VERBS.has(fragment[0].word) && !fragment.slice(1).some(isLabelWord)
   );
 }
 
@@ -41,19 +50,34 @@ function getFragments({ tokens, amount, labelRange, cues }) {
   );
 }
 
+/** A payer's name says little alone, so "Sam paid me back $60" keeps its verb. */
+function findPayerClause({ tokens, amount }, labelTokens) {
+  const clause = tokens.slice(
+    tokens.indexOf(labelTokens[0]),
+    amount.startIndex,
+  );
+  const namesPayer =
+    labelTokens.length === 1 && ['me', 'us'].includes(getWord(clause, 2));
+  return namesPayer
+    ? clause.slice(0, getWord(clause, 3) === 'back' ? 4 : 3)
+    : undefined;
+}
+
 /** Returns what the `Candidate`'s money was for, in the user's words. */
 export function createLabel(text, candidate, sign) {
   const fragments = getFragments(candidate);
   // "Gave Ana $30 for the cake" is about the cake.
   const fragment =
     fragments.find(([first]) => ['for', 'on'].includes(first.word)) ??
+    fragments.find(other => !isRequest(other)) ??
     fragments[0];
   if (!fragment) {
     return sign > 0 ? 'Income' : 'Expense';
   }
+  const labelTokens = trimTokens(fragment, token => !isLabelWord(token));
   const label = getSourceText(
     text,
-    trimTokens(fragment, token => !isLabelWord(token)),
+    findPayerClause(candidate, labelTokens) ?? labelTokens,
   );
   return formatExcerpt(label, MAX_MONEY_LABEL_LENGTH);
 }

@@ -5,6 +5,8 @@ test.each([
   ['gave Ana $30 for the cake', ['Cake']],
   ['um, so I spent like 45 bucks at the pharmacy', ['Pharmacy']],
   ['bought milk, eggs and bread, 14.20', ['Milk, eggs and bread']],
+  ['log that I got 300 from my side gig', ['Side gig']],
+  ['Noor paid me back $35', ['Noor paid me back']],
   ['bought an iPad for $300 yesterday', ['iPad']],
 ])('the label says what the money was for: %j', (text, expected) => {
   expect(parseText(text).money.map(entry => entry.label)).toEqual(expected);

@@ -79,6 +79,16 @@ function isMeasurement(candidate) {
   );
 }
 
+/** "the Spanish one", "the one on Netflix" */
+function isPronoun({ tokens, amount }) {
+  const first = tokens[amount.startIndex];
+  return (
+    first.isSpelled &&
+    first.word === '1' &&
+    amount.endIndex === amount.startIndex + 1
+  );
+}
+
 /** An unknown label passes before a comma ("lightbulbs, 9") or beside other ledger lines. */
 function isShortLine({
   tokens,
@@ -151,6 +161,7 @@ export function isPlainNumberMoney(candidate) {
   const { amount, cue, previousWord } = candidate;
   if (
     isCount(candidate) ||
+    isPronoun(candidate) ||
     isIdentifier(candidate) ||
     isMeasurement(candidate)
   ) {

@@ -30,6 +30,12 @@ test.each([
   expect(getSignedAmounts(text)).toEqual([]);
 });
 
+test('the pronoun "one" is not money', () => {
+  expect(getSignedAmounts('the heist one on Netflix, the Spanish one')).toEqual(
+    [],
+  );
+});
+
 test.each(['weight, 172.4', 'lost 5 pounds', 'got 95 on the test'])(
   'a measurement is not money: %j',
   text => {

@@ -33,16 +33,16 @@ export function createOnDeviceOrganizer() {
     { capturedAt, filingExamples = [] },
   ) {
     loadModel();
-    const note = analyzeNote(text, { notebookNames, capturedAt, model });
-    const notebook = chooseNotebook(note, notebookNames, filingExamples);
+    const analysis = analyzeNote(text, { notebookNames, capturedAt, model });
+    const notebook = chooseNotebook(analysis, notebookNames, filingExamples);
+    const note = { ...analysis, notebook };
     return {
       notebook: notebookNames.includes(notebook)
         ? notebook
         : INBOX_NOTEBOOK_NAME,
       ...createHeading(note),
       mergeIntoNoteId:
-        findMergeTarget({ ...note, notebook }, recentNotes, capturedAt)?.id ??
-        null,
+        findMergeTarget(note, recentNotes, capturedAt)?.id ?? null,
       reminderAt: null,
       money: [],
       places: [],

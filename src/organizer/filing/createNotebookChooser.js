@@ -1,9 +1,10 @@
 import { NOTEBOOK_NAMES } from '../notebookNames';
+import { splitTitle } from '../titles/splitTitle';
 import { selectTopicWords, splitWords, stemWords } from '../wording/words';
 import { createFilingLearner } from './createFilingLearner';
 
 /** Below this probability the classifier is wrong about as often as right. */
-const MIN_FILING_PROBABILITY = 0.46;
+const MIN_FILING_PROBABILITY = 0.5;
 
 /** The score that moved notes need to file a note that the classifier is unsure of. */
 const MIN_LEARNED_SCORE = 0.22;
@@ -27,11 +28,27 @@ function findMentionedNotebook(words, notebookNames) {
     .find(name => noteStems.includes(joinStems(splitWords(name))));
 }
 
+/** The opening clause decides when it names a topic more clearly than the whole note does. */
+function classifyNote(note, words, model) {
+  const whole = model.classifyWords(words);
+  const { head, tail } = splitTitle(note.content);
+  if (tail === '') {
+    return whole;
+  }
+  const opening = model.classifyWords(splitWords(head));
+  const namesTopic = ![NOTEBOOK_NAMES.inbox, NOTEBOOK_NAMES.calls].includes(
+    opening.notebook,
+  );
+  return namesTopic && opening.probability > whole.probability
+    ? opening
+    : whole;
+}
+
 function predictNotebook(note, words, model) {
   if (note.isMoneyNote) {
     return { notebook: NOTEBOOK_NAMES.expenses, probability: 1 };
   }
-  const { notebook, probability } = model.classifyWords(words);
+  const { notebook, probability } = classifyNote(note, words, model);
   const isConfident =
     probability >= MIN_FILING_PROBABILITY && selectTopicWords(words).length > 0;
   return {

@@ -5,16 +5,11 @@ import {
   formatSummary,
   formatTitle,
 } from './formatHeading';
-import { PREFERRED_TITLE_LENGTH, splitTitle } from './splitTitle';
+import { splitListNote } from './splitListNote';
+import { splitTitle } from './splitTitle';
 
 const PAYMENT_WORDS = createWordSet('paid spent got received cost bought');
 
-const LIST_TITLES_BY_VERB = [
-  [/\b(?:buy|need|grab|get|order|pick up|out of)\b/i, 'Shopping list'],
-  [/\b(?:pack|bring)\b/i, 'Packing list'],
-];
-
-const LIST_LABEL = /^([^:,\n]+)(?::\s|\n(?=[-*•\d[]))/;
 const ENTITY_INTRODUCTION = /[\s,:]*(?:\b(?:on|at|is|from|to) )?$/i;
 
 /** The card shows the amounts, so the title is their labels and the summary is for other details. */
@@ -32,30 +27,6 @@ function splitMoneyNote({ content, money }) {
     head: labels.join(', '),
     tail: otherWords.length > 1 ? content : '',
   };
-}
-
-/** The card shows the items, so a long list is named instead of repeated. */
-function findListTitle({ content, listItems, listName }) {
-  if (listItems.length === 0) {
-    return undefined;
-  }
-  if (listName) {
-    return `${listName} list`;
-  }
-  const label = LIST_LABEL.exec(content)?.[1];
-  const isShort =
-    listItems.length <= 2 || content.length <= PREFERRED_TITLE_LENGTH;
-  if (label || isShort) {
-    return label;
-  }
-  const [opening] = content.toLowerCase().split(listItems[0].toLowerCase());
-  return LIST_TITLES_BY_VERB.find(([verb]) => verb.test(opening))?.[1];
-}
-
-function getTextAfterList({ content, listItems }) {
-  const lastItem = listItems[listItems.length - 1].toLowerCase();
-  const offset = content.toLowerCase().lastIndexOf(lastItem);
-  return offset === -1 ? '' : content.slice(offset + lastItem.length);
 }
 
 function getHostName({ value }) {
@@ -89,12 +60,9 @@ function splitNote(note) {
   if (note.isMoneyNote) {
     return splitMoneyNote(note);
   }
-  const listTitle = findListTitle(note);
-  if (listTitle) {
-    return {
-      head: listTitle,
-      tail: note.listName ? '' : getTextAfterList(note),
-    };
+  const listParts = splitListNote(note);
+  if (listParts) {
+    return listParts;
   }
   const content = capitalizePronounI(shortenLinks(note.content, note.links));
   return [
@@ -103,7 +71,7 @@ function splitNote(note) {
   ].reduce(moveClosingEntity, splitTitle(content));
 }
 
-/** Returns the `{title, summary}` of a note from `analyzeNote`. */
+/** Returns the `{title, summary}` of a result of `analyzeNote` with its chosen `notebook`. */
 export function createHeading(note) {
   const { head, tail } = splitNote(note);
   const titleWords = splitWords(head);

@@ -141,6 +141,8 @@ test('a task that mentions a payment keeps its own title', async () => {
 test.each([
   ['Weekend groceries: oat milk, sourdough, lemons', 'Weekend groceries'],
   ['Buy leeks, rice, butter, cheese, tomatoes and onions', 'Shopping list'],
+  ['leeks\nrice\nbutter', 'Shopping list'],
+  ['Camping\n- tent\n- stove', 'Camping'],
   ['Put flip flops on the packing list', 'Packing list'],
 ])('the checklist %j is named instead of repeated', async (text, title) => {
   expect(await getHeading(text)).toEqual([title, '']);

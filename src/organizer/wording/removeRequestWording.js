@@ -35,7 +35,7 @@ const LEAD_INS = [
   '(?:todo|(?:to[- ]do|task)(?=:))',
   `(?:i|we)(?:'ve)? ${EMPHASIS}${OBLIGATION}(?! (?:have|be|not|never|say|admit|know)\\b)`,
   `${EMPHASIS}(?:(?:need|have|got) to|gotta)(?! (?:be|know)\\b)`,
-  `(?:like|right|just|really|probably|definitely)(?= (?!turn)${TASK_VERB}\\b)`,
+  `(?:right|just|really|probably|definitely)(?= (?!turn)${TASK_VERB}\\b)`,
   'i (?:was (?:just )?thinking|just (?:remembered|realized))(?! about| of)(?: that)?',
 ];
 const LEAD_IN = new RegExp(

@@ -50,9 +50,12 @@ export const scenarios = [
   },
   {
     name: 'search-voice-unavailable',
-    prepare: app => app.callService('connectivity.setOnline', false),
     async run(app) {
-      await app.press('Search');
+      await openSearch(app);
+      await app.callService('voiceModel.store.setState', {
+        isReady: false,
+        status: 'paused',
+      });
       await app.waitForText('Voice search isn’t ready yet');
     },
   },

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/helpers/createTestServices';
 import { dictate } from '../../../test/helpers/dictate';
 import { installVoiceModel } from '../../../test/helpers/installVoiceModel';
@@ -51,6 +51,19 @@ test('clearing the query shows the tips again', async () => {
   await pressControl('Clear search');
 
   expect(await screen.findByText('Find a note by')).toBeOnTheScreen();
+});
+
+test('the end of the list loads the remaining results', async () => {
+  const services = await createTestServices({ settings: { aiEnabled: false } });
+  for (let index = 0; index < 25; index += 1) {
+    await createNote(services, ['Budget']);
+  }
+  await openSearch(services);
+  await fillField('Search notes', 'budget');
+
+  fireEvent(await screen.findByText('20+ notes'), 'endReached');
+
+  expect(await screen.findByText('25 notes')).toBeOnTheScreen();
 });
 
 test('a slow earlier query does not replace a later one', async () => {

@@ -47,6 +47,8 @@ describe('queries', () => {
       'Cut a spare key',
       'Thank-you note for Ana',
       'Pizza night 🍕',
+      'Reset the Wi-Fi',
+      'Sofa quote $1,250',
     ]);
   });
 
@@ -94,6 +96,8 @@ describe('queries', () => {
     ['an omitted apostrophe', 'obrien', 'Ask O’Brien'],
     ['the singular of a plural', 'battery', 'Spare batteries'],
     ['the plural of a singular', 'keys', 'Cut a spare key'],
+    ['an omitted hyphen', 'wifi', 'Reset the Wi-Fi'],
+    ['an omitted thousands separator', '1250', 'Sofa quote $1,250'],
     ['an emoji', '🍕', 'Pizza night 🍕'],
   ])('%s finds only its note: %s', async (_kind, query, expectedTitle) => {
     expect(await searchTitles(services, query)).toEqual([expectedTitle]);

@@ -19,6 +19,7 @@ const WORD = new RegExp(
   'g',
 );
 const UNSPACED_RUN = new RegExp(`${UNSPACED_CHARACTER}+`, 'g');
+const COMPOUND = /\b(?:[a-z]+(?:-[a-z]+)+|\d{1,3}(?:,\d{3})+)/gi;
 const PHONE_NUMBER = /\d(?:[ ().-]{0,2}\d){6,14}/g;
 
 const PLAIN_WORD = /^[a-z0-9]*$/;
@@ -70,6 +71,15 @@ function findWords(text) {
   ).filter(({ term }) => term !== '' && !STOP_WORDS.has(term));
 }
 
+/** "Wi-Fi" is also indexed as "wifi", and "1,250" as "1250". */
+function joinCompound({ 0: compound, index: start }) {
+  return {
+    term: normalizeTerm(compound.replace(/[-,]/g, '')),
+    start,
+    end: start + compound.length,
+  };
+}
+
 /** One bigram at each character of a run; the last holds that character alone. */
 function splitIntoBigrams({ 0: run, index: runStart }) {
   return Array.from(run, (_character, index) =>
@@ -98,6 +108,7 @@ function splitIntoSuffixes({ 0: phoneNumber, index: start }) {
 export function extractTerms(text) {
   return [
     ...findWords(text),
+    ...Array.from(text.matchAll(COMPOUND), joinCompound),
     ...Array.from(text.matchAll(UNSPACED_RUN)).flatMap(splitIntoBigrams),
     ...Array.from(text.matchAll(PHONE_NUMBER)).flatMap(splitIntoSuffixes),
   ];

@@ -4,7 +4,7 @@ import { extractTerms } from './extractTerms';
 const FIELD_WEIGHTS = { utterance: 2, summary: 3, title: 4 };
 
 /** Maps each of the note's terms to the weight of the highest field that holds it. */
-function computeTermWeights({ title, summary, utterances }) {
+export function computeTermWeights({ title, summary, utterances }) {
   // In ascending weight, so that a higher field overwrites a lower one.
   const fields = [
     ...utterances.map(({ text }) => [text, FIELD_WEIGHTS.utterance]),

@@ -3,16 +3,16 @@ export const ORGANIZER_FAILURE_MESSAGES = {
   offline: 'You’re offline. Reconnect to use your server.',
   timeout:
     'The server took too long to answer. Try again, or use a faster model.',
-  unreachable: 'The server couldn’t be reached. Check its address in Settings.',
+  unreachable:
+    'The server couldn’t be reached. Check its address, and that it’s running.',
   notConfigured: 'No server is set up yet. Add its address in Settings.',
   invalidAddress: 'The server’s address should look like ai.example.com.',
   insecureAddress:
     'The server’s address must start with https://, so that your notes stay private.',
   redirected:
-    'The server’s address leads on to another one. Enter that address instead.',
-  notFound:
-    'The server doesn’t know this address or model. Check both in Settings.',
-  unauthorized: 'The server didn’t accept your key. Check it in Settings.',
+    'The server’s address redirects to another one. Enter that address instead.',
+  notFound: 'The server doesn’t know this address or model. Check both.',
+  unauthorized: 'The server didn’t accept your key. Enter it again.',
   rateLimited: 'The server is busy. Try again in a minute.',
   unavailable: 'The server isn’t ready yet. Try again in a minute.',
   tooLarge:
@@ -25,7 +25,7 @@ export const ORGANIZER_FAILURE_MESSAGES = {
   truncated:
     'The server’s answer was cut short. Try a model that takes longer texts.',
   malformed:
-    'The server’s answer couldn’t be read. Check the model in Settings.',
+    'The server’s answer couldn’t be read. Check the address and the model.',
   cancelled: 'Stopped, because AI organizing was changed in Settings.',
   unexpected: 'Something went wrong. Try again.',
 };

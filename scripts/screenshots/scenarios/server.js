@@ -103,6 +103,6 @@ export const scenarios = [
   {
     name: 'server-test-failed',
     prepare: app => selectStandInServer(app, 'redirect'),
-    run: app => testConnection(app, /leads on to another/),
+    run: app => testConnection(app, /redirects to another/),
   },
 ];

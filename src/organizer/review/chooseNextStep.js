@@ -6,14 +6,24 @@ function formatInstruction({ title }) {
   return parseInstruction(title) ?? `Take care of ${quoteText(title)}`;
 }
 
-function describeOverdueStep(note, { openTodos }, topic) {
+function describeOverdueStep(
+  note,
+  { openTodos, overdueCount, now },
+  topic,
+  formatter,
+) {
+  const instruction = formatInstruction(note);
+  if (overdueCount === 0) {
+    // It fell due after the period, so the Overdue section has not named it.
+    return `${instruction} first. It was due on ${formatter.formatDate(note.dueAt, now)}.`;
+  }
   const isTopicWaiting =
     topic &&
     !topic.noteIds.has(note.id) &&
     openTodos.some(({ id }) => topic.noteIds.has(id));
   return isTopicWaiting
-    ? `${formatInstruction(note)} before you go back to ${topic.name}.`
-    : `${formatInstruction(note)} first, since it’s overdue.`;
+    ? `${instruction} before you go back to ${topic.name}.`
+    : `${instruction} before anything else.`;
 }
 
 function describeUpcomingStep(note, { now }, formatter) {
@@ -28,7 +38,7 @@ export function chooseNextStep(stats, topic, formatter) {
   const [dueNote] = stats.nextDueNotes;
   if (dueNote) {
     return dueNote.dueAt < stats.now
-      ? describeOverdueStep(dueNote, stats, topic)
+      ? describeOverdueStep(dueNote, stats, topic, formatter)
       : describeUpcomingStep(dueNote, stats, formatter);
   }
   const undatedTodo = stats.openTodos.find(({ dueAt }) => dueAt === null);

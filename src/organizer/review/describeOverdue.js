@@ -8,7 +8,7 @@ export function describeOverdue(
   if (overdueCount === 0) {
     return now < range.end
       ? 'Nothing is overdue. You’re up to date.'
-      : `Nothing from this ${range.period} is overdue.`;
+      : `Nothing due that ${range.period} is still open.`;
   }
   const [oldest, second] = overdueNotes;
   const name = formatTaskName(oldest.title);

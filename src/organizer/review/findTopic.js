@@ -8,8 +8,12 @@ const TOKEN = /[A-Za-z\d\u00c0-\u1fff]+(?:['’][a-z]+)?|\S/g;
 const DEFINITE_DETERMINERS = ['the', 'my', 'our'];
 /** A word that two notes share can be a coincidence. */
 const MIN_TOPIC_NOTE_COUNT = 3;
+/** Among many notes, some everyday word always repeats. */
+const MIN_TOPIC_NOTE_FRACTION = 0.2;
 
-function isTopicToken(token = '', index) {
+const createKey = words => stemWords(words.map(normalizeCase)).join(' ');
+
+function isTopicToken(token, index) {
   const word = normalizeCase(token);
   return (
     word.length > 1 &&
@@ -27,7 +31,7 @@ function listMentions(text, noteId) {
     const words = tokens.slice(index, index + wordCount);
     return {
       noteId,
-      key: stemWords(words.map(normalizeCase)).join(' '),
+      key: createKey(words),
       text: words.join(' '),
       wordCount,
       isSentenceStart: index === 0,
@@ -62,11 +66,17 @@ function formatTopicName(mentions) {
 }
 
 /**
- * Finds the phrase that most of `notes` share in their titles and summaries.
+ * Finds the phrase that most of `notes` share in their titles and summaries,
+ * other than the name of their notebook.
  *
  * @returns {?{name: string, noteIds: Set<string>}} `name` fits after "about".
  */
-export function findTopic(notes) {
+export function findTopic(notes, notebookName) {
+  const notebookKey = createKey(notebookName.split(' '));
+  const minNoteCount = Math.max(
+    MIN_TOPIC_NOTE_COUNT,
+    notes.length * MIN_TOPIC_NOTE_FRACTION,
+  );
   const allMentions = notes.flatMap(({ id, title, summary }) => [
     ...listMentions(title, id),
     ...listMentions(summary, id),
@@ -76,7 +86,11 @@ export function findTopic(notes) {
       mentions,
       noteIds: new Set(mentions.map(mention => mention.noteId)),
     }))
-    .filter(phrase => phrase.noteIds.size >= MIN_TOPIC_NOTE_COUNT)
+    .filter(
+      phrase =>
+        phrase.noteIds.size >= minNoteCount &&
+        phrase.mentions[0].key !== notebookKey,
+    )
     .sort(
       (first, second) =>
         second.noteIds.size - first.noteIds.size ||

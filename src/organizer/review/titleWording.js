@@ -17,7 +17,7 @@ const DUE_OBJECT =
   /^(?:complete|file|finish|pay|send|submit) (?:the|my|our) (.+)$/i;
 
 const FIRST_PERSON_WORDS = createWordSet(
-  "i i'm i've i'll me my mine we we're us our",
+  "i i'm i've i'll me mine myself we we're us ours",
 );
 
 /** True for a title with no punctuation or time that would break a sentence around it. */
@@ -45,7 +45,7 @@ export function parseInstruction(title) {
     words.length > 1 &&
     !isStatement &&
     isPlainPhrase(title)
-    ? capitalizeFirstLetter(title)
+    ? capitalizeFirstLetter(title.replace(/ (?:my|our) /g, ' your '))
     : null;
 }
 

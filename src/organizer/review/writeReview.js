@@ -28,7 +28,7 @@ import { findTopic } from './findTopic';
  * @returns {Promise<{focus: string, overdue: string, spending: string, nextStep: string}>}
  */
 export async function writeReview(stats, { formatter }) {
-  const topic = findTopic(stats.focusNotes);
+  const topic = findTopic(stats.focusNotes, stats.notebooks[0].name);
   return {
     focus: describeFocus(stats, topic, formatter),
     overdue: describeOverdue(stats, formatter),

@@ -100,6 +100,7 @@ describe('focus', () => {
       ['Fix the roof', 'Roof quote', 'Roof tiles', 'Gate', 'Fence', 'Tap'],
       'several about the roof',
     ],
+    [['Work shirt', 'Late at work', 'Work party'], 'including “Work shirt”'],
     [['Call Ana', 'Call Sam', 'Call Priya'], 'including “Call Ana”'],
   ])('finds the subject of %j', async (titles, expectedClause) => {
     const { focus } = await writeWeekReview({
@@ -136,7 +137,7 @@ describe('overdue', () => {
   });
 
   test.each([
-    [0, 'Nothing from this week is overdue.'],
+    [0, 'Nothing due that week is still open.'],
     [2, 'Two things slipped: the rent and “Call Mom”.'],
     [12, '12 reminders slipped. The oldest is the rent, due on Tuesday.'],
   ])('describes %i reminders', async (overdueCount, expectedText) => {
@@ -214,7 +215,12 @@ describe('next step', () => {
     [
       'an overdue reminder',
       { overdueNotes: [createNote('Pay the rent', '2027-01-05T09:00')] },
-      'Pay the rent first, since it’s overdue.',
+      'Pay the rent before anything else.',
+    ],
+    [
+      'a reminder that fell due after the week',
+      { nextDueNotes: [createNote('Pay the rent', '2027-01-12T09:00')] },
+      'Pay the rent first. It was due on Jan 12.',
     ],
     [
       'a task due soon',
@@ -245,7 +251,8 @@ describe('next step', () => {
     ['Call Mom', 'Call Mom'],
     ['Pick up dry cleaning', 'Pick up dry cleaning'],
     ['Water bill', 'Take care of “Water bill”'],
-    ['Renew my passport', 'Take care of “Renew my passport”'],
+    ['Renew my passport', 'Renew your passport'],
+    ['Ask Sam to call me', 'Take care of “Ask Sam to call me”'],
     ['Pay the rent tomorrow', 'Take care of “Pay the rent tomorrow”'],
     ['Купить молоко', 'Take care of “Купить молоко”'],
   ])('words the to-do %j as %j', async (title, expectedInstruction) => {

@@ -19,9 +19,7 @@ function describeActivity({ period, end }, { noteCount, dailyCounts }, now) {
   }
   const captureCount = sumBy(dailyCounts, count => count);
   const captures =
-    captureCount > noteCount
-      ? ` from ${formatCount(captureCount, 'capture')}`
-      : '';
+    captureCount > noteCount ? `, ${formatCount(captureCount, 'capture')}` : '';
   return `${formatCount(noteCount, 'note')}${captures}${isCurrent ? ' so far' : ''}`;
 }
 

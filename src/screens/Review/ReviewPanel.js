@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -8,8 +9,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
+import { useNow } from '../../context/NowContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ReviewTextCard } from './ReviewTextCard';
 import { StatisticsCard } from './StatisticsCard';
@@ -89,9 +92,7 @@ function StoredReviewActions({
   });
   return (
     <>
-      {!shallow(review.dailyCounts, figures.dailyCounts) && (
-        <Hint text="Your notes have changed since this review." />
-      )}
+      <ReviewAge review={review} dailyCounts={figures.dailyCounts} />
       <View style={[styles.buttons, !isLargeText && styles.buttonRow]}>
         <Button
           label={generation.isRunning ? GENERATING_LABEL : 'Generate again'}
@@ -109,6 +110,18 @@ function StoredReviewActions({
         />
       </View>
     </>
+  );
+}
+
+/** A stored review does not follow later edits, so an older one says so. */
+function ReviewAge({ review, dailyCounts }) {
+  const { formatDate } = useFormatter();
+  const now = useNow();
+  if (!shallow(review.dailyCounts, dailyCounts)) {
+    return <Hint text="Your notes have changed since this review." />;
+  }
+  return isSameDay(review.createdAt, now) ? null : (
+    <Hint text={`Generated on ${formatDate(review.createdAt, now)}.`} />
   );
 }
 

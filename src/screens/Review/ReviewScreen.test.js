@@ -21,6 +21,15 @@ async function createServicesWithNoteLastWeek(settings) {
   return services;
 }
 
+async function openGeneratedReview() {
+  const services = await createTestServices();
+  await captureAndOrganize(services, 'taxi, 45');
+  await openReview(services);
+  await pressControl('Generate review');
+  await screen.findByLabelText('Share');
+  return services;
+}
+
 test('with no notes, there is nothing to generate or step to', async () => {
   await openReview();
 
@@ -48,7 +57,7 @@ test('captures are named when there are more of them than notes', async () => {
   await openReview(services);
 
   expect(
-    await screen.findByText('1 note from 2 captures so far'),
+    await screen.findByText('1 note, 2 captures so far'),
   ).toBeOnTheScreen();
 });
 
@@ -97,17 +106,22 @@ test('with AI off, there are statistics only and no dot', async () => {
 });
 
 test('a review says when notes were added after it', async () => {
-  const services = await createTestServices();
-  await captureAndOrganize(services, 'taxi, 45');
-  await openReview(services);
-  await pressControl('Generate review');
-  await screen.findByLabelText('Share');
+  const services = await openGeneratedReview();
 
   await captureAndOrganize(services, 'buy cat food');
 
   expect(
     await screen.findByText('Your notes have changed since this review.'),
   ).toBeOnTheScreen();
+});
+
+test('a review from an earlier day shows its date', async () => {
+  const services = await openGeneratedReview();
+
+  services.clock.setTime('2027-01-14T08:00');
+  services.appState.setState('active');
+
+  expect(await screen.findByText('Generated on Jan 13.')).toBeOnTheScreen();
 });
 
 describe('in Server mode', () => {

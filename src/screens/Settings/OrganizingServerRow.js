@@ -18,7 +18,7 @@ function describeServer(server, failureCode) {
   if (!server) {
     return {
       title: 'No server set',
-      detail: 'New notes wait in Inbox until you add one.',
+      detail: 'Notes wait in Inbox until you add one.',
       hasProblem: true,
     };
   }

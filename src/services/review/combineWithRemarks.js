@@ -1,4 +1,5 @@
 import { MAX_REMARK_LENGTH } from '../../api/organizerResult';
+import { describeNotebookShare } from '../../organizer/review/describeFocus';
 import { countCharacters } from '../../utils/text';
 import { hasFigure } from './hasFigure';
 
@@ -16,14 +17,12 @@ function isSentence(remark) {
  *
  * @param {object} parts
  * @param {object} parts.phoneText The on-device review.
- * @param {string} parts.focusFigures Its focus without the topic, which the remark supplies.
+ * @param {object} parts.stats What `phoneText` was written from.
  */
-export function combineWithRemarks({
-  phoneText,
-  focusFigures,
-  remarks,
-  digest,
-}) {
+export function combineWithRemarks(
+  { phoneText, stats, remarks, digest },
+  formatter,
+) {
   function getRemark(section, hasSubject) {
     const remark = remarks[section];
     if (!hasSubject || !isSentence(remark) || hasFigure(remark, digest.notes)) {
@@ -36,14 +35,18 @@ export function combineWithRemarks({
   const focus = getRemark('focus', hasNotes);
   const overdue = getRemark(
     'overdue',
-    digest.notes.some(note => note.dueState === 'overdue'),
+    stats.overdueCount > 0 &&
+      digest.notes.some(note => note.dueState === 'overdue'),
   );
   const spending = getRemark(
     'spending',
     hasNotes && digest.moneyTotals.length > 0,
   );
   return {
-    focus: focus ? `${focusFigures} ${focus}` : phoneText.focus,
+    // The remark takes the place of the phone's topic.
+    focus: focus
+      ? `${describeNotebookShare(stats, formatter)}. ${focus}`
+      : phoneText.focus,
     overdue: overdue ? `${phoneText.overdue} ${overdue}` : phoneText.overdue,
     spending: spending
       ? `${phoneText.spending} ${spending}`

@@ -1,6 +1,5 @@
 import { periodRepository } from '../../database/repositories/periodRepository';
 import { reviewRepository } from '../../database/repositories/reviewRepository';
-import { describeNotebookShare } from '../../organizer/review/describeFocus';
 import { createId } from '../../utils/createId';
 import { UserFacingError } from '../../utils/errors';
 import { callOrganizer } from '../organizing/callOrganizer';
@@ -56,12 +55,11 @@ export function createReviewService(dependencies) {
         const digest = await database.read(connection =>
           loadReviewDigest(connection, stats),
         );
-        return combineWithRemarks({
-          phoneText,
-          focusFigures: `${describeNotebookShare(stats, formatter)}.`,
-          remarks: await organizer.review(digest, { signal }),
-          digest,
-        });
+        const remarks = await organizer.review(digest, { signal });
+        return combineWithRemarks(
+          { phoneText, stats, remarks, digest },
+          formatter,
+        );
       },
     );
   }

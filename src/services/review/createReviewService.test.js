@@ -237,6 +237,27 @@ describe('in Server mode', () => {
     expect(review.overdue).toBe('Nothing is overdue. You’re up to date.');
   });
 
+  test('each note is sent with its present due state', async () => {
+    const { services, organizer } = await createServerModeServices();
+    await captureAt(services, '2027-01-09T08:00', 'A quiet morning walk');
+    await captureAt(services, '2027-01-09T09:00', 'Buy cat food');
+    await captureAt(services, '2027-01-09T10:00', 'Call the plumber tomorrow');
+    await captureAt(services, '2027-01-09T11:00', 'Fill the tank on Friday');
+    const doneNote = await captureAt(services, '2027-01-09T12:00', 'Call Mom');
+    await services.notes.setNoteDone(doneNote.id, true);
+
+    await services.review.generateReview(LAST_WEEK);
+
+    const { notes } = organizer.calls.at(-1).digest;
+    expect(notes.map(note => note.dueState)).toEqual([
+      'done',
+      'upcoming',
+      'overdue',
+      'open',
+      'none',
+    ]);
+  });
+
   test('a failure keeps the earlier review', async () => {
     const { services, organizer } = await createServerModeServices();
     await captureAndOrganize(services, 'taxi, 45');

@@ -5,9 +5,9 @@ import { getOverdueRange } from './reviewRange';
 const MAX_OVERDUE_NOTE_COUNT = 10;
 const MAX_PERIOD_NOTE_COUNT = 60;
 
-function getDueState({ isDone, dueAt, kind }, overdueBefore) {
+function getDueState({ isDone, dueAt, kind }, now) {
   if (dueAt !== null) {
-    return dueAt < overdueBefore ? 'overdue' : 'upcoming';
+    return dueAt < now ? 'overdue' : 'upcoming';
   }
   if (isDone) {
     return 'done';
@@ -41,7 +41,7 @@ export async function loadReviewDigest(
     notes: [...notesById.values()].map(note => ({
       title: note.title,
       summary: note.summary,
-      dueState: getDueState(note, overdueRange.end),
+      dueState: getDueState(note, now),
     })),
     moneyTotals,
   };

@@ -59,20 +59,26 @@ export function createServerService(dependencies) {
     return aiEnabled && organizerMode === 'server' ? 'timeout' : null;
   }
 
-  const organizer = createRemoteOrganizer(async (prompt, signal) => {
+  async function recordOutcome(request) {
     try {
-      const reply = await requestCompletion(
-        await loadSavedServer(),
-        prompt,
-        signal,
-      );
+      const result = await request;
       store.setState({ failureCode: null });
-      return reply;
+      return result;
     } catch (error) {
       store.setState({ failureCode: getFailureCode(error) });
       throw error;
     }
-  });
+  }
+
+  const remoteOrganizer = createRemoteOrganizer(async (prompt, signal) =>
+    requestCompletion(await loadSavedServer(), prompt, signal),
+  );
+  const organizer = {
+    organize: (...parameters) =>
+      recordOutcome(remoteOrganizer.organize(...parameters)),
+    review: (...parameters) =>
+      recordOutcome(remoteOrganizer.review(...parameters)),
+  };
 
   async function isSavedServer({ url, model, key }) {
     return (

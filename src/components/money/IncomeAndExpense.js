@@ -15,6 +15,8 @@ export function IncomeAndExpense({ total }) {
         <IconLabel icon={ArrowDownLeft} label="Income" />
         <AmountText
           variant="headline"
+          compactVariant="footnote"
+          weight="bold"
           signedAmountMinor={incomeMinor}
           currency={currency}
         />
@@ -24,6 +26,8 @@ export function IncomeAndExpense({ total }) {
         <IconLabel icon={ArrowUpRight} label="Expense" />
         <AmountText
           variant="headline"
+          compactVariant="footnote"
+          weight="bold"
           signedAmountMinor={-expenseMinor}
           currency={currency}
         />
@@ -34,6 +38,12 @@ export function IncomeAndExpense({ total }) {
 
 const buildStyles = ({ colors }) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border },
-  cell: { flex: 1, gap: 1, paddingHorizontal: 16, paddingVertical: 12 },
+  cell: {
+    flex: 1,
+    gap: 1,
+    paddingLeft: 16,
+    paddingRight: 6,
+    paddingVertical: 12,
+  },
   divider: { width: 1, backgroundColor: colors.border },
 });

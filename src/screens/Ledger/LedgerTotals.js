@@ -18,6 +18,7 @@ export function LedgerTotals({ runningTotal, otherTotals }) {
           </AppText>
           <AmountText
             variant="display"
+            compactVariant="title1"
             color="textPrimary"
             signedAmountMinor={runningTotal.totalMinor}
             currency={runningTotal.currency}

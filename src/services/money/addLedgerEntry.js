@@ -6,14 +6,15 @@ import { createId } from '../../utils/createId';
 import { createNoteRow } from '../notes/createNoteRow';
 import { writeUserEdit } from '../notes/editNote';
 import { createUtteranceRow } from '../notes/parsedRows';
-import { validateEntry } from './validateEntry';
+import { SIGN_NAMES, validateEntry } from './validateEntry';
 
 /** Every note has an utterance. This one parses back to the entry, so correcting it updates the amount. */
 function describeEntry(
   { label, sign, amountMinor, currency },
   { formatMoney },
 ) {
-  return `${sign > 0 ? 'Received' : 'Paid'} ${formatMoney(amountMinor, currency)} for ${label}`;
+  const payment = `${sign > 0 ? 'Received' : 'Paid'} ${formatMoney(amountMinor, currency)}`;
+  return label === SIGN_NAMES[sign] ? payment : `${payment} for ${label}`;
 }
 
 /** Creates a note in Expenses that holds one entry. Resolves with `{noteId}`. */

@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction';
 
 function getHint(keyUrl, url) {
   if (!keyUrl) {
-    return 'Kept in this phone’s keychain, and sent only to this address.';
+    return 'Kept in the keychain. Sent only to this address.';
   }
   return keyUrl === url
     ? 'Leave this empty to keep the saved key.'

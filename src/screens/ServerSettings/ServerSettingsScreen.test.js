@@ -1,0 +1,189 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { STAND_IN_KEY } from '../../../dev/servers/organizerFaults';
+import { createTestServices } from '../../../test/helpers/createTestServices';
+import { captureAndOrganize } from '../../../test/helpers/notes';
+import { createServicesWithOrganizerServer } from '../../../test/helpers/organizerServer';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+} from '../../../test/helpers/renderApp';
+
+const SAVED_FORM = { address: 'ai.example.com', model: 'small', key: 'secret' };
+
+function createServicesWithNoServer(settings = { organizerMode: 'server' }) {
+  return createTestServices({
+    config: { organizer: { url: null, model: null } },
+    settings,
+  });
+}
+
+async function openSettings(services) {
+  await renderApp(services);
+  await pressControl('Settings');
+}
+
+async function openServerForm(services) {
+  await openSettings(services);
+  await pressControl(/^Server settings/);
+}
+
+const waitUntilFormCloses = () =>
+  waitFor(() =>
+    expect(screen.queryByLabelText('Address')).not.toBeOnTheScreen(),
+  );
+
+describe('in Settings', () => {
+  test('the switch turns AI organizing off', async () => {
+    const services = await createTestServices();
+    await openSettings(services);
+
+    await pressControl('AI organizing');
+
+    expect(await screen.findByText(/nothing is sent/)).toBeOnTheScreen();
+    expect(services.settings.get().aiEnabled).toBe(false);
+  });
+
+  test('choosing Server says what is sent, and that no server is set', async () => {
+    await openSettings(
+      await createServicesWithNoServer({ organizerMode: 'device' }),
+    );
+
+    await pressControl('Server');
+
+    expect(
+      await screen.findByText('Sends text only, never audio or photos.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('No server set')).toBeOnTheScreen();
+  });
+
+  test('a server that could not be reached is flagged', async () => {
+    const { services } = await createServicesWithOrganizerServer({
+      fault: 'drop',
+    });
+    await captureAndOrganize(services, 'buy cat food');
+
+    await openSettings(services);
+
+    expect(
+      await screen.findByLabelText(/^Server settings.*couldn’t be reached/),
+    ).toBeOnTheScreen();
+  });
+});
+
+test('Save stores the server and returns to Settings', async () => {
+  const services = await createServicesWithNoServer();
+  await openServerForm(services);
+
+  await fillField('Address', 'AI.example.com/');
+  await fillField('Model', 'small');
+  await fillField('Key', 'secret');
+  await pressControl('Save');
+
+  expect(
+    await screen.findByLabelText('Server settings, ai.example.com, small'),
+  ).toBeOnTheScreen();
+  expect(await services.keychain.getCredential()).toEqual({
+    url: 'https://ai.example.com/v1/chat/completions',
+    key: 'secret',
+  });
+});
+
+test('each invalid field shows its error', async () => {
+  await openServerForm(await createServicesWithNoServer());
+
+  await fillField('Address', 'http://ai.example.com');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/must start with https/)).toBeOnTheScreen();
+  expect(screen.getByText('Enter the model’s name.')).toBeOnTheScreen();
+});
+
+test('a failed save keeps what was typed', async () => {
+  const services = await createServicesWithNoServer();
+  await openServerForm(services);
+  await fillField('Address', 'ai.example.com');
+  await fillField('Model', 'small');
+  services.writeFaults.fillDisk();
+
+  await pressControl('Save');
+
+  expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('ai.example.com');
+});
+
+test('going back with changes asks first', async () => {
+  await openServerForm(await createServicesWithNoServer());
+  await fillField('Address', 'ai.example.com');
+
+  await pressControl('Back');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  await pressControl('Discard');
+
+  expect(await screen.findByText('No server set')).toBeOnTheScreen();
+});
+
+test.each([
+  [STAND_IN_KEY, 'Connected'],
+  ['wrong-key', /didn’t accept your key/],
+])('Test connection with the key %j shows %s', async (key, expectedText) => {
+  const { services } = await createServicesWithOrganizerServer({
+    fault: 'requireKey',
+  });
+  await openServerForm(services);
+
+  await fillField('Key', key);
+  await pressControl('Test connection');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('editing a field removes the test result', async () => {
+  const { services } = await createServicesWithOrganizerServer();
+  await openServerForm(services);
+  await pressControl('Test connection');
+  await screen.findByText('Connected');
+
+  await fillField('Model', 'other');
+
+  expect(screen.queryByText('Connected')).toBeNull();
+});
+
+test('saving the right key files the note that failed without it', async () => {
+  const { services } = await createServicesWithOrganizerServer({
+    fault: 'requireKey',
+  });
+  const note = await captureAndOrganize(services, 'buy cat food');
+  await openServerForm(services);
+
+  await fillField('Key', STAND_IN_KEY);
+  await pressControl('Save');
+  await waitUntilFormCloses();
+
+  await services.organizing.processQueue();
+  expect(await services.notes.getNote(note.id)).toMatchObject({
+    notebookId: 'shopping',
+  });
+});
+
+test('Remove key deletes the saved key', async () => {
+  const services = await createServicesWithNoServer();
+  await services.server.saveServer(SAVED_FORM);
+  await openServerForm(services);
+
+  await pressControl('Remove key');
+
+  expect(await screen.findByPlaceholderText('Optional')).toBeOnTheScreen();
+  expect(await services.keychain.getCredential()).toBeNull();
+});
+
+test('Remove this server leaves no server set', async () => {
+  const services = await createServicesWithNoServer();
+  await services.server.saveServer(SAVED_FORM);
+  await openServerForm(services);
+
+  await pressControl('Remove this server');
+  await pressControl('Remove');
+
+  expect(await screen.findByText('No server set')).toBeOnTheScreen();
+});

@@ -1,8 +1,11 @@
 import { Mutex } from 'async-mutex';
+import {
+  createNotificationPermission,
+  getPermissionWarning,
+} from './createNotificationPermission';
 import { createSystemSchedule } from './createSystemSchedule';
 import { filterCurrentNotifications } from './filterCurrentNotifications';
 import { loadNextOccurrences } from './loadNextOccurrences';
-import { getPermissionWarning, resolvePermission } from './resolvePermission';
 
 const FAILURE_MESSAGE = 'A reminder was saved, but its alert couldn’t be set.';
 
@@ -13,6 +16,7 @@ const FAILURE_MESSAGE = 'A reminder was saved, but its alert couldn’t be set.'
 export function createNotificationSync(dependencies, store) {
   const { database, clock, errors } = dependencies;
   const systemSchedule = createSystemSchedule(dependencies);
+  const notificationPermission = createNotificationPermission(dependencies);
   const mutex = new Mutex();
   let queuedSync = null;
   /** What the last successful reconciliation saw, or null when the next sync must reconcile. */
@@ -31,6 +35,11 @@ export function createNotificationSync(dependencies, store) {
     return current.length === dueNotifications.length;
   }
 
+  async function requestPermission() {
+    await notificationPermission.requestPermission();
+    await rescheduleNotifications();
+  }
+
   async function runSync() {
     const now = clock.now();
     const nextOccurrences = await loadNextOccurrences(database, now);
@@ -38,7 +47,11 @@ export function createNotificationSync(dependencies, store) {
       return;
     }
     const hasReminders = nextOccurrences.length > 0;
-    const permission = await resolvePermission(dependencies, hasReminders);
+    const permission = await notificationPermission.getStatus();
+    if (hasReminders && permission.canRequest) {
+      // Not awaited, so that a dialog that never reports back cannot block every later sync.
+      errors.runInBackground(requestPermission, FAILURE_MESSAGE);
+    }
     const { dueNotifications, failures } = await systemSchedule.reconcile(
       nextOccurrences,
       { now, isExact: permission.isExact },

@@ -32,6 +32,7 @@ describe('with one reminder scheduled for 15:00', () => {
   let noteId;
 
   beforeEach(async () => {
+    notifier.setAllowed(true);
     ({ noteId } = await createReminder(services, '2027-01-13T15:00'));
     await reminders.syncNotifications();
   });
@@ -209,6 +210,20 @@ describe('permission', () => {
     expect(countRequests()).toBe(1);
   });
 
+  test('an unanswered dialog neither blocks scheduling nor opens again', async () => {
+    const requestPermission = jest
+      .spyOn(notifier, 'requestPermission')
+      .mockReturnValue(new Promise(() => {}));
+
+    for (const time of ['2027-01-13T15:00', '2027-01-13T16:00']) {
+      await createReminder(services, time);
+      await reminders.syncNotifications();
+    }
+
+    expect(notifier.listScheduled()).toHaveLength(2);
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   test('is not requested from the background', async () => {
     services.appState.setState('background');
     await createReminder(services, '2027-01-13T15:00');
@@ -228,6 +243,7 @@ describe('permission', () => {
 
 describe('when a scheduling call fails', () => {
   beforeEach(async () => {
+    notifier.setAllowed(true);
     await createReminder(services, '2027-01-13T15:00');
     await createReminder(services, '2027-01-13T16:00');
     notifier.failSchedules(1);

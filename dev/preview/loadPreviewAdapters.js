@@ -1,6 +1,8 @@
 import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
+import { createFakeDocumentPicker } from '../fakes/createFakeDocumentPicker';
+import { browserFileDialogs } from './browserFileDialogs';
 
 /** Creates the fake phone on storage that IndexedDB keeps across reloads. */
 export async function loadPreviewAdapters() {
@@ -18,5 +20,9 @@ export async function loadPreviewAdapters() {
       ),
   };
   const adapters = createFakeAdapters({ storage });
-  return { ...adapters, logger: { logError: error => console.error(error) } };
+  return {
+    ...adapters,
+    documentPicker: createFakeDocumentPicker(adapters, browserFileDialogs),
+    logger: { logError: error => console.error(error) },
+  };
 }

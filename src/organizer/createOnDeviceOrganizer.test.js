@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from '../constants/limits';
 import { sanitizeText } from '../utils/text';
 import { createOnDeviceOrganizer } from './createOnDeviceOrganizer';
-import { BUILT_IN_NAMES, CAPTURED_AT, organizeText } from './testHelpers';
+import {
+  BUILT_IN_NAMES,
+  CAPTURED_AT,
+  organizeText,
+} from '../../test/helpers/organizer';
 
 const PROPERTY_OPTIONS = { seed: 20270113, numRuns: 500 };
 

@@ -4,14 +4,16 @@ import {
   truncateText,
 } from '../utils/text';
 
-// "iPhone", "eBay"
-const CAMEL_CASE_START = /^[a-z][A-Z]/;
+const CASE_SENSITIVE_START = /^(?:[a-z][A-Z]|\S+[.@/]\w)/;
+
+/** Capitalizes `text`, unless its first word's case matters: "iPhone", "example.com". */
+export function applySentenceCase(text) {
+  return CASE_SENSITIVE_START.test(text) ? text : capitalizeFirstLetter(text);
+}
 
 /** Formats part of a note as one capitalized line of at most `maxLength` characters. */
 export function formatExcerpt(excerpt, maxLength) {
-  const line = collapseWhitespace(excerpt);
-  return truncateText(
-    CAMEL_CASE_START.test(line) ? line : capitalizeFirstLetter(line),
-    maxLength,
+  return applySentenceCase(
+    truncateText(collapseWhitespace(excerpt), maxLength),
   );
 }

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { parseListAddition } from './lists/parseListAddition';
 import { findTimeSpans } from './times/findTimeSpans';
-import { splitWords } from './tokens/wordLists';
-import { NOW, parseText } from './testHelpers';
+import { parseWordList } from './tokens/wordLists';
+import { NOW, parseText } from '../../test/helpers/parsing';
 
-const PARSER_WORDS = splitWords(`
+const PARSER_WORDS = parseWordList(`
   at on in to from for of and the a every next last this ago before until half quarter past
   am pm p.m. noon midnight night today tomorrow yesterday Friday sat March may week month
   minutes days one twenty hundred million second oh double point 0 1 3 12 24 31 99 530 2027

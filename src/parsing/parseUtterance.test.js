@@ -1,4 +1,4 @@
-import { NOW, parseText } from './testHelpers';
+import { NOW, parseText } from '../../test/helpers/parsing';
 
 test('one note yields each of its parts', () => {
   const text =

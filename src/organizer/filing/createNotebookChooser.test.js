@@ -1,4 +1,4 @@
-import { organizeText } from '../testHelpers';
+import { organizeText } from '../../../test/helpers/organizer';
 
 async function getNotebook(text, options) {
   return (await organizeText(text, options)).notebook;

@@ -1,6 +1,6 @@
+import { MONTH_NAMES, WEEKDAY_NAMES } from '../../parsing/times/calendarWords';
 import { createWordSet } from '../../parsing/tokens/wordLists';
 import { getAction } from '../wording/actions';
-import { MONTHS, WEEKDAYS } from '../wording/words';
 import { CONTRAST_TERMS, OPTIONAL_TERMS } from './terms';
 
 const SEPARATION_WORDS = createWordSet('another separate different');
@@ -43,9 +43,9 @@ function namesOtherSubject(phrase, note, title) {
 
 /** Tells whether both lists of words name a weekday, or both a month, and share none. */
 export function hasOtherDate(noteWords, titleWords) {
-  return [WEEKDAYS, MONTHS].some(dateWords => {
-    const noteDates = noteWords.filter(word => dateWords.has(word));
-    const titleDates = titleWords.filter(word => dateWords.has(word));
+  return [WEEKDAY_NAMES, MONTH_NAMES].some(dateWords => {
+    const noteDates = noteWords.filter(word => dateWords.includes(word));
+    const titleDates = titleWords.filter(word => dateWords.includes(word));
     return (
       noteDates.length > 0 &&
       titleDates.length > 0 &&

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { CAPTURED_AT, organizeText } from '../testHelpers';
+import { CAPTURED_AT, organizeText } from '../../../test/helpers/organizer';
 
 const YESTERDAY = subDays(CAPTURED_AT, 1).getTime();
 

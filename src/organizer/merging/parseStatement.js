@@ -1,3 +1,5 @@
+import { hasPastEnding } from '../../parsing/tokens/tokenQueries';
+import { createWordSet } from '../../parsing/tokens/wordLists';
 import { getAction } from '../wording/actions';
 import { isFiniteVerb } from '../wording/grammarWords';
 import {
@@ -12,12 +14,13 @@ import { FILLER_TERMS, getTerm } from './terms';
 const CLAUSE_BOUNDARY =
   /[,;!?()]|[:–—] |(?:\b(?:because|before|after|when|while|if|so|but) )/;
 const SENTENCE_END = /([a-z\d]{4}|\d)\. /g;
-const VERB_AFTER_NOUN = /..[^e]ed$|^(?:look|seem|smell|left|broke|ran)$/;
+const VERBS_AFTER_A_NOUN = createWordSet('look seem smell left broke ran');
 const PROHIBITION = /^(?:don't|dont|do not|never|no need to) /;
 
 function isPredicate(word, phrase) {
   return (
-    isFiniteVerb(word) || (phrase.length > 0 && VERB_AFTER_NOUN.test(word))
+    isFiniteVerb(word) ||
+    (phrase.length > 0 && (hasPastEnding(word) || VERBS_AFTER_A_NOUN.has(word)))
   );
 }
 

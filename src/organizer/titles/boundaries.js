@@ -1,16 +1,17 @@
 import {
   AUXILIARY_VERBS,
+  NEGATIONS,
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
 } from '../../parsing/tokens/vocabulary';
 import { createWordSet } from '../../parsing/tokens/wordLists';
 import { isContactVerb, isTaskVerb } from '../wording/actions';
-import { NEGATIONS, PARTICLES, isFiniteVerb } from '../wording/grammarWords';
+import { PARTICLES, isFiniteVerb } from '../wording/grammarWords';
 
 // Each exported rule takes a sentence as `tokens` of `{text, word}`, and judges a
 // cut before `tokens[index]`.
 
-const CONJUNCTIONS = createWordSet('and or but so');
+const COORDINATORS = createWordSet('and or but so');
 const CONDITION_WORDS = createWordSet(
   'unless before after while when if once until',
 );
@@ -28,7 +29,7 @@ const PHRASE_OPENERS = createWordSet(
 
 /** A phrase that ends in one of these is unfinished. */
 const DANGLING_WORDS = new Set([
-  ...CONJUNCTIONS,
+  ...COORDINATORS,
   ...SUBORDINATORS,
   ...AUXILIARY_VERBS,
   ...NEGATIONS,
@@ -167,7 +168,7 @@ export function hasClauseAt(tokens, index) {
   if (index < 3 || rest.length < 2) {
     return false;
   }
-  if (CONJUNCTIONS.has(word)) {
+  if (COORDINATORS.has(word)) {
     return joinsClauses(tokens.slice(0, index), rest);
   }
   if (word === 'to') {
@@ -183,7 +184,7 @@ export function hasPhraseAt(tokens, index) {
     index >= 4 &&
     word !== 'of' &&
     (PREPOSITIONS.has(word) ||
-      CONJUNCTIONS.has(word) ||
+      COORDINATORS.has(word) ||
       SUBORDINATORS.has(word) ||
       PHRASE_OPENERS.has(word))
   );

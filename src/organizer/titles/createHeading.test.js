@@ -1,4 +1,4 @@
-import { organizeText } from '../testHelpers';
+import { organizeText } from '../../../test/helpers/organizer';
 
 async function getHeading(text) {
   const { title, summary } = await organizeText(text);

@@ -1,21 +1,11 @@
 import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
-import {
-  capitalizeFirstLetter,
-  collapseWhitespace,
-  sanitizeText,
-} from '../../utils/text';
+import { applySentenceCase } from '../../parsing/formatExcerpt';
+import { collapseWhitespace, sanitizeText } from '../../utils/text';
 
 const LOWERCASE_PRONOUN_I = /(^|\s)i(?=\s|['’])/g;
 
-/** Matches a first word whose case matters: "iPhone", "example.com", "al@example.com". */
-const CASE_SENSITIVE_START = /^(?:[a-z][A-Z]|\S+[.@/]\w)/;
-
 const SUMMARY_CONNECTIVE =
   /^(?:[\s,.;:]+|[-–—] |(?:and|so(?! (?:that|far|much|many))|oh|also|okay|anyway|yeah|like),? )+/i;
-
-function applySentenceCase(text) {
-  return CASE_SENSITIVE_START.test(text) ? text : capitalizeFirstLetter(text);
-}
 
 /** Capitalizes the English pronoun, which people type in lowercase. */
 export function capitalizePronounI(text) {

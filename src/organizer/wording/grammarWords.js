@@ -14,7 +14,3 @@ const PREDICATE_VERBS = createWordSet(`
 export function isFiniteVerb(word) {
   return AUXILIARY_VERBS.has(word) || PREDICATE_VERBS.has(word);
 }
-
-export const NEGATIONS = createWordSet(`
-  no not never don't dont doesn't didn't can't cant cannot couldn't won't
-  wouldn't shouldn't mustn't isn't aren't wasn't weren't hasn't haven't`);

@@ -1,7 +1,10 @@
-import { AUXILIARY_VERBS, DETERMINERS } from '../../parsing/tokens/vocabulary';
+import {
+  AUXILIARY_VERBS,
+  DETERMINERS,
+  NEGATIONS,
+} from '../../parsing/tokens/vocabulary';
 import { createWordSet } from '../../parsing/tokens/wordLists';
 import { findTimeSpans } from '../../parsing/times/findTimeSpans';
-import { NEGATIONS } from './grammarWords';
 import { normalizeSpacing, splitWords } from './words';
 
 const CLAUSE_START = /^ (?:i|we|it['’]s|that['’]s)\b/i;

@@ -1,4 +1,4 @@
-import { parseText } from '../testHelpers';
+import { parseText } from '../../../test/helpers/parsing';
 
 test.each([
   ['keys to 48 Maple Avenue on Friday', ['48 Maple Avenue']],

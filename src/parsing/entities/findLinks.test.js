@@ -1,4 +1,4 @@
-import { parseText } from '../testHelpers';
+import { parseText } from '../../../test/helpers/parsing';
 
 test.each([
   ['see http://example.com/a?b=1.', ['http://example.com/a?b=1']],

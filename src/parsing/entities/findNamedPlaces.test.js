@@ -1,4 +1,4 @@
-import { parseText } from '../testHelpers';
+import { parseText } from '../../../test/helpers/parsing';
 
 test.each([
   ["picnic at King's Park on Sunday", ["King's Park"]],

@@ -1,4 +1,4 @@
-import { parseText } from '../testHelpers';
+import { parseText } from '../../../test/helpers/parsing';
 
 test.each([
   ['+1 555 0100 123', ['+15550100123']],

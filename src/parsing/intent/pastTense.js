@@ -1,6 +1,7 @@
 import {
   getPrecedingWords,
   getWord,
+  hasPastEnding,
   isContentWord,
   isNumber,
 } from '../tokens/tokenQueries';
@@ -19,7 +20,6 @@ const PAST_VERBS = createWordSet(`
 `);
 // Also adjectives or participles, so they count only where a verb must stand.
 const AMBIGUOUS_PAST_VERBS = createWordSet('left lost found fed');
-const REGULAR_PAST_ENDING = /..[^e]ed$/;
 
 // After one of these, the time belongs to something still ahead.
 const FUTURE_CUES = createWordSet(`
@@ -62,7 +62,7 @@ export function isPastVerb(tokens, index) {
       getWord(tokens, index + 1),
     );
   }
-  if (!REGULAR_PAST_ENDING.test(word) && !AMBIGUOUS_PAST_VERBS.has(word)) {
+  if (!hasPastEnding(word) && !AMBIGUOUS_PAST_VERBS.has(word)) {
     return false;
   }
   // "Grilled the salmon" has a verb; "Grilled salmon" may be a plan for dinner.

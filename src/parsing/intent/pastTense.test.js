@@ -1,4 +1,8 @@
-import { formatTime, getDueTimes, parseText } from '../testHelpers';
+import {
+  formatTime,
+  getDueTimes,
+  parseText,
+} from '../../../test/helpers/parsing';
 
 test.each([
   ['met Ana on Monday', '2027-01-11 09:00'],

@@ -1,4 +1,4 @@
-import { parseText } from '../testHelpers';
+import { parseText } from '../../../test/helpers/parsing';
 
 test.each([
   'plumber moved to Friday at 4',

@@ -4,6 +4,7 @@ import { TASK_VERBS } from '../intent/taskWording';
 import {
   getSourceText,
   getWord,
+  hasPastEnding,
   includesAnyWord,
   isContentWord,
   isNumber,
@@ -15,7 +16,7 @@ import {
   AUXILIARY_VERBS,
   CONJUNCTIONS,
   FILLER_WORDS,
-  MASKS,
+  MASK_WORDS,
   PREPOSITIONS,
   SUBJECT_PRONOUNS,
 } from '../tokens/vocabulary';
@@ -46,15 +47,13 @@ const CLAUSE_WORDS = new Set([
 ]);
 // These open what is said about the whole list: "for the party", "from Costco".
 const TAIL_OPENERS = new Set(
-  [...PREPOSITIONS, ...CONJUNCTIONS, ...Object.values(MASKS)].filter(
+  [...PREPOSITIONS, ...CONJUNCTIONS, ...MASK_WORDS].filter(
     word => !['of', 'or', 'and', 'with', 'without'].includes(word),
   ),
 );
 const PERSON_NOUNS = createWordSet(
   'mom mum dad grandma grandpa sister brother wife husband kids',
 );
-// "get the car washed"
-const PARTICIPLE_ENDING = /..[^e]ed$/;
 // Verbs that also open the name of a thing: "paint brushes".
 const NOUN_LIKE_VERBS = createWordSet(
   'water paint plant book phone mop iron vacuum watch wrap ring file post',
@@ -109,7 +108,8 @@ function isThing(part) {
     part.length <= MAX_ITEM_TOKENS &&
     part.some(token => isContentWord(token) && !isNumber(token)) &&
     !isApposition &&
-    !PARTICIPLE_ENDING.test(lastWord) &&
+    // "get the car washed"
+    !hasPastEnding(lastWord) &&
     !opensWithVerb(part) &&
     !includesAnyWord(part, CLAUSE_WORDS)
   );

@@ -6,7 +6,12 @@ import {
   isContentWord,
   isNumber,
 } from '../tokens/tokenQueries';
-import { FILLER_WORDS, MASKS, PREPOSITIONS } from '../tokens/vocabulary';
+import {
+  FILLER_WORDS,
+  MASK_WORDS,
+  NEGATIONS,
+  PREPOSITIONS,
+} from '../tokens/vocabulary';
 import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
 import { readThings, splitParts } from './splitItems';
 
@@ -30,7 +35,7 @@ const LIST_NOUNS = createWordSet('list checklist groceries cart basket');
 const AFTERTHOUGHT_OPENERS = createWordSet('also and plus add');
 // With no verb, a time or a preposition marks a description: "lunch with Sam, Friday, downtown".
 const NON_LIST_WORDS = new Set(
-  [...Object.values(MASKS), ...PREPOSITIONS].filter(word => word !== 'of'),
+  [...MASK_WORDS, ...PREPOSITIONS].filter(word => word !== 'of'),
 );
 // With no verb or heading, one of these tells a shopping list from "Paris, Rome, Berlin".
 const STAPLE_NOUNS = createWordSet(`
@@ -39,7 +44,6 @@ const STAPLE_NOUNS = createWordSet(`
   bananas oranges lemons berries avocados tomatoes potatoes onions garlic carrots lettuce
   spinach chips sauce soap shampoo toothpaste detergent paper towels batteries bags
 `);
-const NEGATIONS = createWordSet("don't not no never didn't won't");
 // "get up", "get ready and go"
 const NON_OBJECTS = createWordSet(
   'up out off back down ready dressed home going rid better rest sleep',

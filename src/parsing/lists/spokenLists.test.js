@@ -1,4 +1,4 @@
-import { parseText } from '../testHelpers';
+import { parseText } from '../../../test/helpers/parsing';
 
 test.each([
   ['buy milk, eggs and bread', ['Milk', 'Eggs', 'Bread']],

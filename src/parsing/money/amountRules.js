@@ -1,5 +1,10 @@
-import { getWord, includesAnyWord, isNumber } from '../tokens/tokenQueries';
-import { AUXILIARY_VERBS, DETERMINERS, UNIT_WORDS } from '../tokens/vocabulary';
+import {
+  getWord,
+  includesAnyWord,
+  isNumber,
+  isPerUnit,
+} from '../tokens/tokenQueries';
+import { AUXILIARY_VERBS, DETERMINERS } from '../tokens/vocabulary';
 import { createWordSet } from '../tokens/wordLists';
 import {
   followsPreposition,
@@ -37,13 +42,11 @@ function isComparison({ tokens, amount, cue, previousWord, nextWord }) {
 /** "$9 per pound", "$15 a month", "$10 off" */
 function isRateOrDiscount(candidate) {
   const { tokens, amount, nextWord } = candidate;
-  const isPerUnit =
-    ['a', 'an'].includes(nextWord) &&
-    UNIT_WORDS.has(getWord(tokens, amount.endIndex + 1));
   return (
     NON_PAYMENT_SUFFIXES.has(nextWord) ||
     (!isPayment(candidate) &&
-      (isPerUnit || ['monthly', 'off'].includes(nextWord)))
+      (isPerUnit(tokens, amount.endIndex) ||
+        ['monthly', 'off'].includes(nextWord)))
   );
 }
 

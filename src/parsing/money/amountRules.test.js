@@ -1,4 +1,4 @@
-import { getSignedAmounts } from '../testHelpers';
+import { getSignedAmounts } from '../../../test/helpers/parsing';
 
 test.each([
   ['bought 3 shirts for 60', [-60]],

@@ -8,7 +8,7 @@ import {
   splitTokens,
   trimTokens,
 } from '../tokens/tokenQueries';
-import { MASKS } from '../tokens/vocabulary';
+import { MASK_WORDS } from '../tokens/vocabulary';
 import { createWordSet } from '../tokens/wordLists';
 import { AMOUNT_TRAILERS } from './moneyWords';
 
@@ -16,7 +16,6 @@ const LABEL_PADDING = createWordSet(
   'like extra roughly finally went got get see',
 );
 const REQUEST_VERBS = createWordSet('add enter log note record track');
-const MASK_WORDS = new Set(Object.values(MASKS));
 
 function isWithin(index, { startIndex, endIndex }) {
   return index >= startIndex && index < endIndex;

@@ -1,7 +1,11 @@
-import { createWordMap, createWordSet, splitWords } from '../tokens/wordLists';
+import {
+  createWordMap,
+  createWordSet,
+  parseWordList,
+} from '../tokens/wordLists';
 
 // Codes that are also English words (TRY, RUB, PEN, ALL) are left out.
-const ISO_CODES = splitWords(`
+const ISO_CODES = parseWordList(`
   USD EUR GBP JPY CNY INR CAD AUD NZD SGD HKD CHF SEK NOK DKK PLN CZK HUF MXN BRL ZAR
   AED SAR ILS KRW THB IDR MYR VND NGN KES PKR TWD UAH
 `);
@@ -9,7 +13,9 @@ const ISO_CODES = splitWords(`
 // A name that several currencies share lists the most likely one first.
 const CODES_BY_NAME = createWordMap([
   [
-    splitWords('USD CAD AUD NZD SGD HKD TWD JMD TTD BBD BSD BZD FJD NAD XCD'),
+    parseWordList(
+      'USD CAD AUD NZD SGD HKD TWD JMD TTD BBD BSD BZD FJD NAD XCD',
+    ),
     '$ dollar dollars buck bucks',
   ],
   [['EUR'], '€ euro euros'],

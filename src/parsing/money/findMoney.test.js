@@ -1,4 +1,8 @@
-import { formatTime, getSignedAmounts, parseText } from '../testHelpers';
+import {
+  formatTime,
+  getSignedAmounts,
+  parseText,
+} from '../../../test/helpers/parsing';
 
 test.each([
   ['spent 20 on lunch and 5 on coffee', [-20, -5]],

@@ -1,4 +1,4 @@
-import { getSignedAmounts } from '../testHelpers';
+import { getSignedAmounts } from '../../../test/helpers/parsing';
 
 test.each([
   ['tax refund 820', [820]],

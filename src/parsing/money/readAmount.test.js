@@ -1,4 +1,4 @@
-import { getSignedAmounts, parseText } from '../testHelpers';
+import { getSignedAmounts, parseText } from '../../../test/helpers/parsing';
 
 test.each([
   ['paid 2,340.75', [-2340.75]],

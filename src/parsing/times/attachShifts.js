@@ -1,5 +1,6 @@
 import { getPrecedingWords } from '../tokens/tokenQueries';
-import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
+import { REMINDER_WORDS } from '../tokens/vocabulary';
+import { createPhraseMatcher } from '../tokens/wordLists';
 import { negateDuration, readDuration } from './durations';
 
 const matchDirection = createPhraseMatcher([
@@ -9,9 +10,6 @@ const matchDirection = createPhraseMatcher([
   ],
   ['later', 'after, from'],
 ]);
-const REMINDER_WORDS = createWordSet(
-  'remind reminder alert notify notification alarm warn',
-);
 // "Remind me an hour before" refers to a time in the same or the neighboring sentence.
 const MAX_LEAD_DISTANCE_TOKENS = 16;
 

@@ -1,30 +1,23 @@
-import { createWordMap } from '../tokens/wordLists';
+import { parseWordList } from '../tokens/wordLists';
 
-/** Month numbers as chrono counts them, from 1. */
-export const MONTHS = createWordMap([
-  [1, 'january jan'],
-  [2, 'february feb'],
-  [3, 'march mar'],
-  [4, 'april apr'],
-  [5, 'may'],
-  [6, 'june jun'],
-  [7, 'july jul'],
-  [8, 'august aug'],
-  [9, 'september sept sep'],
-  [10, 'october oct'],
-  [11, 'november nov'],
-  [12, 'december dec'],
-]);
+export const MONTH_NAMES = parseWordList(`
+  january february march april may june july august september october november december
+`);
+export const WEEKDAY_NAMES = parseWordList(
+  'sunday monday tuesday wednesday thursday friday saturday',
+);
 
-export const WEEKDAYS = createWordMap([
-  [0, 'sunday sun'],
-  [1, 'monday'],
-  [2, 'tuesday'],
-  [3, 'wednesday wed'],
-  [4, 'thursday'],
-  [5, 'friday'],
-  [6, 'saturday sat'],
-]);
+/** Returns `[word, number]` pairs for each of `names` and for its first three letters. */
+function numberNames(names, firstNumber) {
+  return names.flatMap((name, index) => [
+    [name, firstNumber + index],
+    [name.slice(0, 3), firstNumber + index],
+  ]);
+}
+
+/** Month and weekday numbers as chrono counts them: January is 1, and Sunday is 0. */
+export const MONTHS = new Map([...numberNames(MONTH_NAMES, 1), ['sept', 9]]);
+export const WEEKDAYS = new Map(numberNames(WEEKDAY_NAMES, 0));
 
 /** The hour that each part of the day means when no clock time is given. */
 export const DAY_PART_HOURS = {

@@ -1,6 +1,7 @@
 import { Chrono } from 'chrono-node/en';
 import { REPEAT_FREQUENCIES } from '../../utils/repeatRule';
 import { getSpan, getWord } from '../tokens/tokenQueries';
+import { HEDGES } from '../tokens/vocabulary';
 import { createWordSet } from '../tokens/wordLists';
 import { DAY_PARTS } from './calendarWords';
 import { createTimeParsers } from './createTimeParsers';
@@ -45,13 +46,14 @@ const REFINERS = [
 const LEADING_PREPOSITIONS = createWordSet(`
   at on in by for from to until through before after around between within starting
 `);
-const HEDGES = createWordSet(
-  'about around like exactly roughly another early later sometime',
-);
+const TIME_MODIFIERS = new Set([
+  ...HEDGES,
+  ...createWordSet('exactly another early later sometime'),
+]);
 const ADVERBIAL_OPENERS = createWordSet(
   'today tonight tomorrow yesterday next last every each',
 );
-const PARTICLES = createWordSet('on in at about');
+const STRANDED_PREPOSITIONS = createWordSet('on in at about');
 
 function getWeekOffset(result) {
   const tag = findTag(result, Object.keys(WEEK_OFFSETS));
@@ -92,15 +94,18 @@ function findPrepositionIndex(tokens, { startIndex, endIndex }, minIndex) {
   if (
     getWord(tokens, endIndex - 1).endsWith("'s") ||
     LEADING_PREPOSITIONS.has(firstWord) ||
-    (ADVERBIAL_OPENERS.has(firstWord) && PARTICLES.has(previousWord))
+    (ADVERBIAL_OPENERS.has(firstWord) &&
+      STRANDED_PREPOSITIONS.has(previousWord))
   ) {
     return startIndex;
   }
-  const hedgeIndex = HEDGES.has(previousWord) ? startIndex - 1 : startIndex;
+  const modifierIndex = TIME_MODIFIERS.has(previousWord)
+    ? startIndex - 1
+    : startIndex;
   const hasPreposition = LEADING_PREPOSITIONS.has(
-    getWord(tokens, hedgeIndex - 1),
+    getWord(tokens, modifierIndex - 1),
   );
-  return Math.max(minIndex, hasPreposition ? hedgeIndex - 1 : hedgeIndex);
+  return Math.max(minIndex, hasPreposition ? modifierIndex - 1 : modifierIndex);
 }
 
 /** Returns the `TimePhrase`s of `tokens` in order. `now` is a timestamp. */

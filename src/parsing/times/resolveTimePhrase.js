@@ -14,10 +14,10 @@ const FIRST_WAKING_HOUR = 7;
 const LAST_WAKING_HOUR = 22;
 
 // Each range reaches the previous and the next occurrence, February 29 and the 31st included.
-const YEAR_OFFSETS = [-1, 0, 1, 2, 3, 4];
-const MONTH_OFFSETS = [-2, -1, 0, 1, 2];
-const WEEK_OFFSETS = [-1, 0, 1];
-const DAY_OFFSETS = [-1, 0, 1, 2, 3];
+const CANDIDATE_YEAR_OFFSETS = [-1, 0, 1, 2, 3, 4];
+const CANDIDATE_MONTH_OFFSETS = [-2, -1, 0, 1, 2];
+const CANDIDATE_WEEK_OFFSETS = [-1, 0, 1];
+const CANDIDATE_DAY_OFFSETS = [-1, 0, 1, 2, 3];
 
 /** "Every week" with no day repeats on the day of capture. */
 function fillRepeatDay(phrase, today) {
@@ -40,13 +40,13 @@ function fillRepeatDay(phrase, today) {
 
 function getCandidateMonths({ year, month }, today) {
   if (month === undefined) {
-    return MONTH_OFFSETS.map(
+    return CANDIDATE_MONTH_OFFSETS.map(
       offset => new Date(today.getFullYear(), today.getMonth() + offset),
     );
   }
   const years =
     year === undefined
-      ? YEAR_OFFSETS.map(offset => today.getFullYear() + offset)
+      ? CANDIDATE_YEAR_OFFSETS.map(offset => today.getFullYear() + offset)
       : [year];
   return years.map(candidateYear => new Date(candidateYear, month - 1));
 }
@@ -74,11 +74,11 @@ function getCandidateDays(phrase, today) {
     const dayThisWeek = setDay(today, weekday ?? Weekday.MONDAY, {
       weekStartsOn: Weekday.MONDAY,
     });
-    return (weekOffset === undefined ? WEEK_OFFSETS : [weekOffset]).map(
-      offset => addWeeks(dayThisWeek, offset),
-    );
+    return (
+      weekOffset === undefined ? CANDIDATE_WEEK_OFFSETS : [weekOffset]
+    ).map(offset => addWeeks(dayThisWeek, offset));
   }
-  const days = DAY_OFFSETS.map(offset => addDays(today, offset));
+  const days = CANDIDATE_DAY_OFFSETS.map(offset => addDays(today, offset));
   return frequency === 'weekdays'
     ? days.filter(date => !isWeekend(date))
     : days;

@@ -1,9 +1,9 @@
-import { createPhraseMatcher, splitWords } from './wordLists';
+import { createPhraseMatcher, parseWordList } from './wordLists';
 
 function createNumberMap(wordsFromZero, wordsFromTwenty) {
   return new Map([
-    ...splitWords(wordsFromZero).map((word, index) => [word, index]),
-    ...splitWords(wordsFromTwenty).map((word, index) => [
+    ...parseWordList(wordsFromZero).map((word, index) => [word, index]),
+    ...parseWordList(wordsFromTwenty).map((word, index) => [
       word,
       20 + 10 * index,
     ]),

@@ -1,10 +1,17 @@
 import { isAlphanumeric } from './tokenizeText';
-import { FUNCTION_WORDS } from './vocabulary';
+import { FUNCTION_WORDS, UNIT_WORDS } from './vocabulary';
 
 // Bounds every backward search, so that unpunctuated text parses in linear time.
 const CONTEXT_WINDOW_TOKENS = 16;
 
-const PLURAL_ENDING = /[a-z][^su'i]s$/;
+export function hasPluralEnding(word) {
+  return /[a-z][^su'i]s$/.test(word);
+}
+
+/** "washed"; not "bed" or "need". */
+export function hasPastEnding(word) {
+  return /..[^e]ed$/.test(word);
+}
 
 /** Returns the word at `index`, or '' outside `tokens`. */
 export function getWord(tokens, index) {
@@ -60,9 +67,15 @@ export function isContentWord(token) {
 
 export function isPluralNoun(token) {
   return (
-    isContentWord(token) &&
-    !token.isCapitalized &&
-    PLURAL_ENDING.test(token.word)
+    isContentWord(token) && !token.isCapitalized && hasPluralEnding(token.word)
+  );
+}
+
+/** Whether "a month" or "an hour" starts at `tokens[index]`, which makes the number before it a rate. */
+export function isPerUnit(tokens, index) {
+  return (
+    ['a', 'an'].includes(getWord(tokens, index)) &&
+    UNIT_WORDS.has(getWord(tokens, index + 1))
   );
 }
 

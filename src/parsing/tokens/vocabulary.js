@@ -8,6 +8,8 @@ export const MASKS = {
   time: '<time>',
 };
 
+export const MASK_WORDS = new Set(Object.values(MASKS));
+
 export const DETERMINERS = createWordSet(`
   a an the my our your his her their its this that these those some any each every another
 `);
@@ -31,6 +33,19 @@ export const AUXILIARY_VERBS = createWordSet(`
   might must isn't aren't wasn't weren't don't doesn't didn't won't can't couldn't
 `);
 
+export const NEGATIONS = createWordSet(`
+  no not never don't dont doesn't didn't can't cant cannot couldn't won't
+  wouldn't shouldn't mustn't isn't aren't wasn't weren't hasn't haven't
+`);
+
+/** Words that make the following number approximate. */
+export const HEDGES = createWordSet('about around like roughly approximately');
+
+/** Words that ask for a notification. */
+export const REMINDER_WORDS = createWordSet(
+  'remind reminder reminders alert notify notification alarm alarms',
+);
+
 export const FILLER_WORDS = createWordSet(`
   hmm oh ok okay so well hey yeah yes right also and then please just
   actually anyway maybe
@@ -44,7 +59,7 @@ export const FUNCTION_WORDS = new Set([
   ...CONJUNCTIONS,
   ...AUXILIARY_VERBS,
   ...FILLER_WORDS,
-  ...Object.values(MASKS),
+  ...MASK_WORDS,
   ...createWordSet(`
     me us him them not no too again instead already only there here now back sharp ish
     latest exactly today tonight tomorrow yesterday next last thanks

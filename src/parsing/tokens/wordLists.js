@@ -1,18 +1,20 @@
+import { groupBy } from '../../utils/collections';
+
 /** Splits a whitespace-separated list of words. */
-export function splitWords(words) {
+export function parseWordList(words) {
   return words.trim().split(/\s+/);
 }
 
 /** Returns the set of the whitespace-separated `words`. */
 export function createWordSet(words) {
-  return new Set(splitWords(words));
+  return new Set(parseWordList(words));
 }
 
 /** Maps each word of the `[value, words]` pairs in `entries` to its value. */
 export function createWordMap(entries) {
   return new Map(
     entries.flatMap(([value, words]) =>
-      splitWords(words).map(word => [word, value]),
+      parseWordList(words).map(word => [word, value]),
     ),
   );
 }
@@ -26,14 +28,10 @@ export function createWordMap(entries) {
 export function createPhraseMatcher(entries) {
   const phrases = entries
     .flatMap(([value, list]) =>
-      list.split(',').map(phrase => ({ value, words: splitWords(phrase) })),
+      list.split(',').map(phrase => ({ value, words: parseWordList(phrase) })),
     )
     .sort((left, right) => right.words.length - left.words.length);
-  const phrasesByFirstWord = new Map();
-  for (const phrase of phrases) {
-    const group = phrasesByFirstWord.get(phrase.words[0]) ?? [];
-    phrasesByFirstWord.set(phrase.words[0], [...group, phrase]);
-  }
+  const phrasesByFirstWord = groupBy(phrases, ({ words }) => words[0]);
   return (tokens, index) =>
     phrasesByFirstWord
       .get(tokens[index]?.word)

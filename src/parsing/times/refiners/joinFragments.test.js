@@ -1,4 +1,4 @@
-import { getDueTimes } from '../../testHelpers';
+import { getDueTimes } from '../../../../test/helpers/parsing';
 
 // Every note is captured on Wednesday 2027-01-13 at 10:00.
 

@@ -1,5 +1,5 @@
 import { TASK_VERBS } from '../../intent/taskWording';
-import { FUNCTION_WORDS } from '../../tokens/vocabulary';
+import { FUNCTION_WORDS, REMINDER_WORDS } from '../../tokens/vocabulary';
 import { createWordSet } from '../../tokens/wordLists';
 import {
   ALL_FIELDS,
@@ -21,10 +21,12 @@ const MAX_GAP_TOKENS = 20;
 const LIST_CONNECTORS = createWordSet('and , at on again');
 const CLAUSE_CONNECTORS = createWordSet('and then but also');
 // Words that go on about the same event: "Dentist on Friday. It starts at 3."
-const CONTINUATION_WORDS = createWordSet(`
-  , : remind reminder alert notify alarm set make put add schedule mark start starts
-  starting begins time
-`);
+const CONTINUATION_WORDS = new Set([
+  ...REMINDER_WORDS,
+  ...createWordSet(
+    ', : set make put add schedule mark start starts starting begins time',
+  ),
+]);
 
 function isContinuation(word) {
   return CONTINUATION_WORDS.has(word) || FUNCTION_WORDS.has(word);

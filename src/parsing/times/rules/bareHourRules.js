@@ -6,7 +6,11 @@ import {
   isContentWord,
   isPluralNoun,
 } from '../../tokens/tokenQueries';
-import { IDENTIFIER_WORDS } from '../../tokens/vocabulary';
+import {
+  HEDGES,
+  IDENTIFIER_WORDS,
+  REMINDER_WORDS,
+} from '../../tokens/vocabulary';
 import { isAlphanumeric } from '../../tokens/tokenizeText';
 import { createWordSet } from '../../tokens/wordLists';
 import { isCurrencyName } from '../../money/currencies';
@@ -27,9 +31,12 @@ const QUANTITY_CUES = createWordSet(`
   increase increased decrease reduce raise cut divide divided multiply
   won lost beat spent paid cost costs tipped invite
 `);
-const ALARM_WORDS = createWordSet(`
-  alarm alarms reminder alert notification wake set schedule scheduled rescheduled appointment meeting
-`);
+const ALARM_WORDS = new Set([
+  ...REMINDER_WORDS,
+  ...createWordSet(
+    'wake set schedule scheduled rescheduled appointment meeting',
+  ),
+]);
 const LOOSE_PREPOSITIONS = createWordSet('by around before after until');
 
 const QUARTER_HOUR_ENDING = /(?:00|15|30|45)$/;
@@ -43,10 +50,9 @@ function precedesNoun({ nextToken }) {
 
 /** "at 3", "at about 3" */
 function followsAt({ tokens, startIndex, previousWord }) {
-  const isHedged = ['about', 'around', 'like', 'approximately'].includes(
-    previousWord,
+  return (
+    getWord(tokens, startIndex - (HEDGES.has(previousWord) ? 2 : 1)) === 'at'
   );
-  return getWord(tokens, startIndex - (isHedged ? 2 : 1)) === 'at';
 }
 
 /** "by 5", "moved to 4", "at 3, make that 4" */

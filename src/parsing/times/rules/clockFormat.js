@@ -1,6 +1,6 @@
 import { Meridiem } from 'chrono-node/en';
 import { isCurrencyName, MINOR_UNIT_WORDS } from '../../money/currencies';
-import { getWord } from '../../tokens/tokenQueries';
+import { isPerUnit } from '../../tokens/tokenQueries';
 import { UNIT_WORDS } from '../../tokens/vocabulary';
 import { createWordSet } from '../../tokens/wordLists';
 
@@ -53,7 +53,6 @@ export function endsInQuantity({ tokens, endIndex, nextWord }) {
     MINOR_UNIT_WORDS.has(nextWord) ||
     isCurrencyName(nextWord) ||
     QUANTITY_SUFFIXES.has(nextWord) ||
-    (['a', 'an'].includes(nextWord) &&
-      UNIT_WORDS.has(getWord(tokens, endIndex + 1)))
+    isPerUnit(tokens, endIndex)
   );
 }

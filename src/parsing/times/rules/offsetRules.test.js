@@ -1,4 +1,4 @@
-import { getDueTimes, parseText } from '../../testHelpers';
+import { getDueTimes, parseText } from '../../../../test/helpers/parsing';
 
 // Every note is captured on Wednesday 2027-01-13 at 10:00.
 

@@ -1,14 +1,15 @@
 import { Weekday } from 'chrono-node/en';
 import { isCurrencyName } from '../../money/currencies';
 import { getWord, isContentWord, isNumber } from '../../tokens/tokenQueries';
-import { DETERMINERS } from '../../tokens/vocabulary';
-import { createWordMap, createWordSet } from '../../tokens/wordLists';
+import { DETERMINERS, REMINDER_WORDS } from '../../tokens/vocabulary';
+import { createWordMap } from '../../tokens/wordLists';
 import {
   DAY_PART,
   isCalendarWord,
   MONTH,
   MONTHS,
   WEEKDAY,
+  WEEKDAY_NAMES,
   WEEKDAYS,
 } from '../calendarWords';
 import { markWeakUnless, TAGS } from '../timeFields';
@@ -20,9 +21,7 @@ const FREQUENCIES = createWordMap([
   ['monthly', 'month monthly'],
   ['yearly', 'year yearly annually'],
 ]);
-const RECURRING_NOUNS = createWordSet(
-  'reminder reminders alarm alert notification event starting',
-);
+const RECURRING_NOUNS = new Set([...REMINDER_WORDS, 'event', 'starting']);
 const LAST_DAY_OF_MONTH = 31;
 
 /** "every day", "each month" */
@@ -108,7 +107,7 @@ export const REPEAT_RULES = [
   { pattern: `${EVERY} ${WEEKDAY}`, read: readEveryWeekday },
   { pattern: `${EVERY} (weekend)`, read: readEveryWeekday },
   { pattern: `${WEEKDAY} ${DAY_PART}s`, read: readEveryWeekday },
-  { pattern: `${WEEKDAY}s`, read: readPluralWeekday },
+  { pattern: `(${WEEKDAY_NAMES.join('|')})s`, read: readPluralWeekday },
   { pattern: '(every )?(?:weekdays|workdays)', read: readWorkingWeek },
   {
     pattern: '(every) (?:week|work|working|business) day',

@@ -1,4 +1,4 @@
-import { getDueTimes, parseText } from '../../testHelpers';
+import { getDueTimes, parseText } from '../../../../test/helpers/parsing';
 
 // Every note is captured on Wednesday 2027-01-13 at 10:00.
 
@@ -31,6 +31,10 @@ test.each([
   'we swam every day',
 ])('an adjective, a rate or a past habit is no repeat: %j', text => {
   expect(getDueTimes(text)).toEqual([]);
+});
+
+test('the plural of an abbreviated weekday is no repeat', () => {
+  expect(getDueTimes('study for SATs')).toEqual([]);
 });
 
 test('the 31st stays in the rule when the first month is short', () => {

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { parseUtterance } from './parseUtterance';
+import { parseUtterance } from '../../src/parsing/parseUtterance';
 
 /** A Wednesday. */
 export const NOW = Date.parse('2027-01-13T10:00');

@@ -1,5 +1,5 @@
-import { BUILT_IN_NOTEBOOKS } from '../constants/notebooks';
-import { createOnDeviceOrganizer } from './createOnDeviceOrganizer';
+import { BUILT_IN_NOTEBOOKS } from '../../src/constants/notebooks';
+import { createOnDeviceOrganizer } from '../../src/organizer/createOnDeviceOrganizer';
 
 export const CAPTURED_AT = Date.parse('2027-01-13T10:00');
 export const BUILT_IN_NAMES = BUILT_IN_NOTEBOOKS.map(({ name }) => name);

@@ -14,19 +14,18 @@ const WORD_MS = 280;
 /** The length of audio that is compared at each end of a job. */
 const EDGE_SAMPLE_COUNT = 170 * SAMPLES_PER_MS;
 /** Audio whose end is this much quieter than its average ends in a pause. */
-const PAUSE_AMPLITUDE_RATIO = 0.3;
+const PAUSE_AMPLITUDE_RATIO = 0.15;
 
 const getMeanAmplitude = samples => sumBy(samples, Math.abs) / samples.length;
 
-/** The whole `sentence` for audio that ends in a pause, and otherwise as many words as fit. */
-function selectHeardWords(sentence, samples) {
+/** Every word for audio that ends in a pause, and otherwise as many as fit. */
+function countHeardWords(samples) {
   const endsInPause =
     getMeanAmplitude(samples.subarray(-EDGE_SAMPLE_COUNT)) <
     getMeanAmplitude(samples) * PAUSE_AMPLITUDE_RATIO;
-  const wordCount = endsInPause
+  return endsInPause
     ? Infinity
     : Math.ceil(samples.length / SAMPLES_PER_MS / WORD_MS);
-  return sentence.split(' ').slice(0, wordCount).join(' ');
 }
 
 /** Recognizes nothing: it answers any audio with the set phrase, or with the next sample sentence. */
@@ -37,8 +36,9 @@ export function createFakeSpeechEngine() {
   let fault = null;
   let sentenceIndex = -1;
   let lastFingerprint = null;
+  let wordCount = 0;
 
-  function selectSentence(samples) {
+  function selectWords(samples) {
     // Jobs that start with the same audio are the same segment, growing.
     const fingerprint = getMeanAmplitude(
       samples.subarray(0, 2 * EDGE_SAMPLE_COUNT),
@@ -46,8 +46,11 @@ export function createFakeSpeechEngine() {
     if (fingerprint !== lastFingerprint) {
       lastFingerprint = fingerprint;
       sentenceIndex = (sentenceIndex + 1) % SAMPLE_SENTENCES.length;
+      wordCount = 0;
     }
-    return phrase || SAMPLE_SENTENCES[sentenceIndex];
+    wordCount = Math.max(wordCount, countHeardWords(samples));
+    const sentence = phrase || SAMPLE_SENTENCES[sentenceIndex];
+    return sentence.split(' ').slice(0, wordCount).join(' ');
   }
 
   function createModel({ useGpu }) {
@@ -65,9 +68,10 @@ export function createFakeSpeechEngine() {
           throw new Error('Transcription failed');
         }
         isBusy = true;
-        const text = selectHeardWords(selectSentence(samples), samples);
-        await (delayMs > 0 &&
-          new Promise(resolve => setTimeout(resolve, delayMs)));
+        const text = selectWords(samples);
+        if (delayMs > 0) {
+          await new Promise(resolve => setTimeout(resolve, delayMs));
+        }
         isBusy = false;
         // Whisper starts its text with a space.
         return ` ${text}`;

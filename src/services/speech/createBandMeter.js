@@ -1,6 +1,12 @@
 import { SAMPLE_RATE_HZ } from '../../constants/audio';
 import { sumBy } from '../../utils/collections';
 
+export const FRAME_MS = 20;
+/** Short enough to follow a car that speeds up. */
+export const NOISE_WINDOW_MS = 1200;
+/** A fluent phrase has no gap and would lift the floor over its own last word, so the floor rises only 6 dB in 5 s. */
+const MAX_FLOOR_RISE_RATIO = 4;
+const FLOOR_RISE_WINDOW_MS = 5000;
 /** Averaging this many frames keeps one unusually quiet frame from setting the noise floor. */
 const SMOOTHING_FRAME_COUNT = 5;
 
@@ -28,11 +34,10 @@ function createHighPassFilter(cutoffHz) {
 }
 
 /**
- * Measures the power above `cutoffHz`, frame by frame. The noise floor is the
- * lowest smoothed power of the last `windowFrameCount` frames: speech dips to it
- * between words, and steady noise never leaves it.
+ * Measures the power above `cutoffHz` in frames of `FRAME_MS`. The noise floor is the
+ * lowest recent power: speech dips to it between words, and steady noise never leaves it.
  */
-export function createBandMeter({ cutoffHz, windowFrameCount }) {
+export function createBandMeter(cutoffHz) {
   const getFilteredPower = createHighPassFilter(cutoffHz);
   const recentPowers = [];
   const smoothedPowers = [];
@@ -46,15 +51,22 @@ export function createBandMeter({ cutoffHz, windowFrameCount }) {
       );
       recentPowers.shift();
     }
-    if (smoothedPowers.length > windowFrameCount) {
+    if (smoothedPowers.length > FLOOR_RISE_WINDOW_MS / FRAME_MS) {
       smoothedPowers.shift();
     }
     return power;
   }
 
-  return {
-    measurePower,
-    /** Infinity until enough frames have been measured. */
-    getNoiseFloor: () => Math.min(...smoothedPowers),
-  };
+  /** Infinity until enough frames have been measured. */
+  function getNoiseFloor() {
+    const recentMinimum = Math.min(
+      ...smoothedPowers.slice(-NOISE_WINDOW_MS / FRAME_MS),
+    );
+    return Math.min(
+      recentMinimum,
+      Math.min(...smoothedPowers) * MAX_FLOOR_RISE_RATIO,
+    );
+  }
+
+  return { measurePower, getNoiseFloor };
 }

@@ -7,7 +7,7 @@ import { createId } from '../../utils/createId';
  *
  * @typedef {{draftId: string, noteId?: string, text: string, capturedAt: number, errorMessage: string}} UnsavedNote
  */
-export function createDictation({ capture, clock, errors }, listen) {
+export function createDictation({ capture, errors }, listen) {
   const unsavedNotesStore = createStore(() => ({ notes: [] }));
 
   // A failed draft must not interrupt the speaker; the final save reports a lasting fault.
@@ -45,7 +45,7 @@ export function createDictation({ capture, clock, errors }, listen) {
   async function dictateNote({ noteId, ...options } = {}) {
     const draftId = `voice:${createId()}`;
     let hasDraft = false;
-    const { outcome, text } = await listen({
+    const { outcome, text, endedAt } = await listen({
       ...options,
       onFinishedText(finishedText) {
         hasDraft = true;
@@ -59,7 +59,7 @@ export function createDictation({ capture, clock, errors }, listen) {
       }
       return { outcome, saved: null };
     }
-    const note = { draftId, noteId, text, capturedAt: clock.now() };
+    const note = { draftId, noteId, text, capturedAt: endedAt };
     try {
       return { outcome, saved: await saveNote(note) };
     } catch (error) {

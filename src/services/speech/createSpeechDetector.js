@@ -1,11 +1,8 @@
 import { SAMPLES_PER_MS } from '../../constants/audio';
-import { createBandMeter } from './createBandMeter';
+import { createBandMeter, FRAME_MS, NOISE_WINDOW_MS } from './createBandMeter';
 
-const FRAME_MS = 20;
 /** The first band has the vowels without engine rumble; the second has the consonants, where road noise is weak. */
 const BAND_CUTOFFS_HZ = [300, 1500];
-/** Long enough to include a gap between words, and short enough to follow a car that speeds up. */
-const NOISE_WINDOW_MS = 1200;
 /** Steady noise varies by less than this above its floor. */
 const SPEECH_MARGIN_DB = 6;
 /** A click, a tap on the phone or a turn signal is shorter than any syllable. */
@@ -25,9 +22,7 @@ const FULL_LEVEL_MARGIN_DB = 40;
  * @typedef {{startMs: number, endMs: number}} TimeRange From the start of the recording.
  */
 export function createSpeechDetector() {
-  const meters = BAND_CUTOFFS_HZ.map(cutoffHz =>
-    createBandMeter({ cutoffHz, windowFrameCount: NOISE_WINDOW_MS / FRAME_MS }),
-  );
+  const meters = BAND_CUTOFFS_HZ.map(createBandMeter);
   const frameSamples = new Int16Array(FRAME_MS * SAMPLES_PER_MS);
   const frames = [];
   let filledCount = 0;

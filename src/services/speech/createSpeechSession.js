@@ -63,12 +63,12 @@ export function createSpeechSession(dependencies) {
    * @param {boolean} [options.locksOnTap] A tap locks the recording instead of cancelling it.
    * @param {boolean} [options.isHandsFree] Once locked, the recording ends on silence.
    * @param {(text: string) => void} [options.onFinishedText] Receives all text so far at each pause.
-   * @returns {Promise<{outcome: import('./speechOutcomes').SpeechOutcome, text: string}>}
+   * @returns {Promise<{outcome: import('./speechOutcomes').SpeechOutcome, text: string, endedAt: number}>}
    */
   async function record(options) {
     const releaseWakeLock = wakeLock.acquire();
     const recording = startRecording(
-      { microphone, decoder, appState, errors },
+      { microphone, decoder, appState, clock, errors },
       createListeners(options),
     );
     active = { recording, options, startedAt: clock.now() };

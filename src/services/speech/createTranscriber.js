@@ -26,7 +26,7 @@ export function createTranscriber({ decode, onText, onError }) {
   const detector = createSpeechDetector();
   const closedTexts = [];
   let closedUntilMs = 0;
-  /** The last decode of the segment that is still open: `{text, endMs}`. */
+  /** The last decode of the segment that is still open: `{text, endMs, isPreview}`. */
   let openResult = null;
   let nextPreviewAtMs = 0;
   let runningJob = null;
@@ -65,11 +65,19 @@ export function createTranscriber({ decode, onText, onError }) {
     const finishedAtMs = detector.getDurationMs();
     nextPreviewAtMs =
       finishedAtMs + (finishedAtMs - startedAtMs) * PREVIEW_IDLE_RATIO;
-    openResult = { text: cleanTranscript(output), endMs: segment.endMs };
+    const isPreview = segment.state === 'speaking';
+    // Added noise can make Whisper judge a whole segment blank, words that it had heard included.
+    const finishedText =
+      openResult && !openResult.isPreview ? openResult.text : '';
+    openResult = {
+      text: cleanTranscript(output) || finishedText,
+      endMs: segment.endMs,
+      isPreview,
+    };
     if (segment.state === 'closed') {
       closeSegment();
     }
-    onText({ text: getText(), isPreview: segment.state === 'speaking' });
+    onText({ text: getText(), isPreview });
   }
 
   async function runJob(segment) {

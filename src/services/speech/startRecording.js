@@ -9,7 +9,7 @@ const DISCARDED_OUTCOMES = ['cancelled', 'tooShort'];
 
 /**
  * Records and transcribes until `end` is called or something interrupts.
- * `result` resolves with `{outcome, text}`, and never rejects.
+ * `result` resolves with `{outcome, text, endedAt}`, and never rejects.
  *
  * @param {object} listeners
  * @param {(progress: {level: number, durationMs: number}) => void} listeners.onAudio
@@ -17,7 +17,7 @@ const DISCARDED_OUTCOMES = ['cancelled', 'tooShort'];
  * @param {() => void} listeners.onFinishing The microphone is closing, and the last decode follows.
  */
 export function startRecording(
-  { microphone, decoder, appState, errors },
+  { microphone, decoder, appState, clock, errors },
   { onAudio, onText, onFinishing },
 ) {
   let stopsOnSilence = false;
@@ -62,11 +62,13 @@ export function startRecording(
     ];
 
     const endReason = await ending;
+    // iOS can suspend the app during the last decode, for hours.
+    const endedAt = clock.now();
     subscriptions.forEach(unsubscribe => unsubscribe());
     const draining = closeMicrophone();
     if (DISCARDED_OUTCOMES.includes(endReason)) {
       transcriber.discard();
-      return { outcome: endReason, text: '' };
+      return { outcome: endReason, text: '', endedAt };
     }
     onFinishing();
     const { text, hasFailed } = await transcriber.finish(draining);
@@ -74,9 +76,10 @@ export function startRecording(
       outcome: getOutcome({
         endReason: hasFailed ? 'engineFailed' : endReason,
         hasText: text !== '',
-        hasSignal: detector.hasSignal(),
+        detector,
       }),
       text,
+      endedAt,
     };
   }
 
@@ -100,7 +103,7 @@ export function hasSpeakerFinished(detector) {
   return detector.getDurationMs() >= deadlineMs;
 }
 
-function getOutcome({ endReason, hasText, hasSignal }) {
+function getOutcome({ endReason, hasText, detector }) {
   if (endReason === 'engineFailed') {
     return hasText ? 'incomplete' : 'engineFailed';
   }
@@ -108,5 +111,9 @@ function getOutcome({ endReason, hasText, hasSignal }) {
     return endReason;
   }
   // During a call, Android starts the recorder and gives it only zeros.
-  return hasSignal ? 'nothingHeard' : 'microphoneBusy';
+  const expectsSignal =
+    endReason === 'interrupted' || detector.getDurationMs() > 0;
+  return expectsSignal && !detector.hasSignal()
+    ? 'microphoneBusy'
+    : 'nothingHeard';
 }

@@ -1,4 +1,6 @@
 import { dictate, holdRecordButton } from '../../../test/browser/dictate';
+import { selectStandInServer } from '../../../test/browser/selectStandInServer';
+import { removeVoiceModel } from '../../../test/browser/removeVoiceModel';
 import { waitForVoiceModel } from '../../../test/browser/waitForVoiceModel';
 
 async function openDrivingMode(app) {
@@ -37,6 +39,15 @@ export const scenarios = [
     },
   },
   {
+    name: 'driving-filing',
+    prepare: app => selectStandInServer(app, 'stall'),
+    async run(app) {
+      await openDrivingMode(app);
+      await dictate(app, 'Fill up the tank');
+      await app.waitForText('Filing…');
+    },
+  },
+  {
     name: 'driving-landscape',
     async run(app) {
       await fileFirstNote(app);
@@ -61,7 +72,7 @@ export const scenarios = [
   },
   {
     name: 'driving-voice-unavailable',
-    prepare: app => app.callService('connectivity.setOnline', false),
+    prepare: removeVoiceModel,
     async run(app) {
       await app.press('Driving mode');
       await app.waitForText('Voice isn’t ready');

@@ -3,6 +3,7 @@ import {
   holdRecordButton,
   waitForAudio,
 } from '../../../test/browser/dictate';
+import { removeVoiceModel } from '../../../test/browser/removeVoiceModel';
 import { waitForVoiceModel } from '../../../test/browser/waitForVoiceModel';
 
 const PHRASE = 'Buy cat food, the salmon one, and get the big bag';
@@ -73,7 +74,7 @@ export const scenarios = [
   },
   {
     name: 'recording-model-not-ready',
-    prepare: app => app.callService('connectivity.setOnline', false),
+    prepare: removeVoiceModel,
     async run(app) {
       await app.press('Record a note');
       await app.waitForText('The voice model isn’t ready yet.');

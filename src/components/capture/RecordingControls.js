@@ -42,7 +42,7 @@ export function RecordingControls({ phase, drag, actionLabel, isNearBottom }) {
         {phase === 'held' && <LockHint drag={drag} />}
         {phase === 'locked' && <LockedHint />}
       </View>
-      <View style={[styles.row, isNearBottom && styles.lowRow]}>
+      <View style={styles.row}>
         <View style={styles.side}>
           {phase === 'held' && <CancelHint drag={drag} />}
           {phase === 'locked' && <CancelButton />}
@@ -50,7 +50,9 @@ export function RecordingControls({ phase, drag, actionLabel, isNearBottom }) {
         <StopButton label={actionLabel} isLocked={phase === 'locked'}>
           <LiveRecordButton phase={phase} drag={drag} />
         </StopButton>
-        <View style={styles.side}>{isNearBottom && caption}</View>
+        <View style={styles.side}>
+          {isNearBottom && <View style={styles.sideCaption}>{caption}</View>}
+        </View>
       </View>
       {!isNearBottom && <View style={styles.below}>{caption}</View>}
     </>
@@ -115,9 +117,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SCREEN_MARGIN,
   },
-  // These two keep the button's center where the button at rest has it.
-  lowRow: { marginBottom: -8 },
+  // This height keeps the button's center where the button at rest has it.
   below: { height: 50, paddingTop: 12 },
   side: { flex: 1 },
+  sideCaption: { paddingLeft: 12 },
   cancel: { alignItems: 'flex-start' },
 });

@@ -62,7 +62,7 @@ export function IdlePanel({ isCompact }) {
           {title}
         </DrivingText>
         <DrivingText
-          variant="headline"
+          variant={message && !isCompact ? 'title2' : 'headline'}
           weight="semibold"
           color="onPrimary"
           align="center"

@@ -8,6 +8,9 @@ import { NOTEBOOK_ICONS } from '../../components/notebook/notebookIcons';
 import { useServices } from '../../context/ServicesContext';
 import { DrivingText } from './DrivingText';
 
+/** A name that does not fit shrinks this far before it is cut. */
+const MIN_TITLE_SCALE = 0.7;
+
 function describeState({ lastNotebook, filingCount }) {
   if (filingCount > 0) {
     return { caption: 'Note saved', title: 'Filing…', icon: Sparkles };
@@ -19,7 +22,11 @@ function describeState({ lastNotebook, filingCount }) {
       icon: NOTEBOOK_ICONS[lastNotebook.icon],
     };
   }
-  return { caption: 'On this drive', title: 'No notes', icon: AudioLines };
+  return {
+    caption: 'Notes on this drive',
+    title: 'None yet',
+    icon: AudioLines,
+  };
 }
 
 /** The notebook that the last note went to, large enough for a glance. `color` is a color token. */
@@ -38,6 +45,8 @@ export function LastFiling({ color }) {
           variant="drivingTitle"
           color={color}
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={MIN_TITLE_SCALE}
           style={styles.title}
         >
           {title}

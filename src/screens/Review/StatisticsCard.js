@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import {
+  BADGE_ROW_TEXT_INSET,
+  BadgeRow,
+} from '../../components/common/BadgeRow';
 import { Card } from '../../components/common/Card';
-import { IconBadge } from '../../components/common/IconBadge';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSettings } from '../../hooks/useSettings';
-import { ROW_TEXT_INSET, SECTION_BADGES } from './sectionBadges';
+import { SECTION_BADGES } from './sectionBadges';
 
 /** The period's figures, which need no AI. */
 export function StatisticsCard({ figures }) {
@@ -14,7 +17,7 @@ export function StatisticsCard({ figures }) {
     .filter(total => total.expenseMinor > 0)
     .map(total => formatMoney(total.expenseMinor, total.currency));
   return (
-    <Card dividerInset={ROW_TEXT_INSET}>
+    <Card dividerInset={BADGE_ROW_TEXT_INSET}>
       <StatisticRow
         badge={SECTION_BADGES.focus}
         label="Busiest notebook"
@@ -36,34 +39,19 @@ export function StatisticsCard({ figures }) {
 
 function StatisticRow({ badge, label, value }) {
   return (
-    <View
-      accessible
-      accessibilityLabel={`${label}, ${value}`}
-      style={styles.row}
-    >
-      <IconBadge {...badge} />
+    <BadgeRow {...badge} accessibilityLabel={`${label}, ${value}`}>
       <View style={styles.text}>
         <AppText weight="medium">{label}</AppText>
         <AppText variant="headline" align="right" style={styles.value}>
           {value}
         </AppText>
       </View>
-    </View>
+    </BadgeRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 63,
-    paddingLeft: 14,
-    paddingRight: 16,
-    paddingVertical: 10,
-  },
   text: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

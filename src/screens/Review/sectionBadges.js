@@ -10,6 +10,3 @@ export const SECTION_BADGES = {
   spending: { icon: Wallet, hue: 'green' },
   nextStep: { icon: ArrowRight, hue: 'solid' },
 };
-
-/** Where the text of a row starts, after its badge. */
-export const ROW_TEXT_INSET = 64;

@@ -1,10 +1,7 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
-import { IconBadge } from '../../components/common/IconBadge';
+import { InfoCard } from '../../components/common/InfoCard';
 
 const ROWS = [
   {
@@ -29,30 +26,5 @@ const ROWS = [
 ];
 
 export function SentDataCard({ style }) {
-  return (
-    <Card dividerInset={64} style={style}>
-      {ROWS.map(({ icon, hue, title, detail }) => (
-        <View key={title} accessible style={styles.row}>
-          <IconBadge icon={icon} hue={hue} />
-          <View style={styles.text}>
-            <AppText variant="label">{title}</AppText>
-            <AppText variant="footnote" color="textSecondary">
-              {detail}
-            </AppText>
-          </View>
-        </View>
-      ))}
-    </Card>
-  );
+  return <InfoCard rows={ROWS} style={style} />;
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-  },
-  text: { flex: 1 },
-});

@@ -18,19 +18,19 @@ export function App({ services }) {
         <KeyboardProvider>
           <ServicesProvider services={services}>
             <AppearanceProvider>
-              <ErrorBoundary
-                FallbackComponent={CrashScreen}
-                onError={services.errors.logError}
-              >
-                <StartupGate>
-                  <NowProvider>
-                    <ScreenReaderProvider>
+              <ScreenReaderProvider>
+                <ErrorBoundary
+                  FallbackComponent={CrashScreen}
+                  onError={services.errors.logError}
+                >
+                  <StartupGate>
+                    <NowProvider>
                       <AppNavigation />
-                    </ScreenReaderProvider>
-                  </NowProvider>
-                </StartupGate>
-              </ErrorBoundary>
-              <ToastHost />
+                    </NowProvider>
+                  </StartupGate>
+                </ErrorBoundary>
+                <ToastHost />
+              </ScreenReaderProvider>
             </AppearanceProvider>
           </ServicesProvider>
         </KeyboardProvider>

@@ -3,7 +3,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { View } from 'react-native';
-import { useDueReminderCount } from '../hooks/useDueReminderCount';
+import { useDueSummary } from '../hooks/useDueSummary';
 import { useIsReviewDue } from '../hooks/useIsReviewDue';
 import { useStyles } from '../hooks/useStyles';
 import { TabButton } from './TabButton';
@@ -18,7 +18,7 @@ const MAX_BADGE_COUNT = 99;
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles(buildStyles);
-  const dueCount = useDueReminderCount();
+  const dueCount = useDueSummary().count;
   const isReviewDue = useIsReviewDue();
   const badges = {
     Today: dueCount > 0 && {

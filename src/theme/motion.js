@@ -1,4 +1,4 @@
-import { Easing, LinearTransition } from 'react-native-reanimated';
+import { Easing, FadeOut, LinearTransition } from 'react-native-reanimated';
 
 export const durationsMs = {
   press: 100,
@@ -19,3 +19,6 @@ export function createTiming(durationMs) {
 
 /** For the `layout` prop of rows that move. */
 export const layoutTransition = LinearTransition.duration(durationsMs.layout);
+
+/** For the `exiting` prop of rows that are deleted. */
+export const exitTransition = FadeOut.duration(durationsMs.layout);

@@ -40,6 +40,9 @@ const MAX_HEADING_FONT_SCALES = {
 };
 const MAX_FONT_SCALE = 2;
 
+/** Toasts and the filing banner cannot scroll, and with larger text would cover a small screen. */
+export const MAX_BANNER_FONT_SCALE = 1.5;
+
 /** Headings are large already, so they follow the system text size less far. */
 export function getMaxFontScale(variant) {
   return MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE;

@@ -15,6 +15,7 @@ const TABULAR_NUMBERS = { fontVariant: ['tabular-nums'] };
  * @param {keyof typography} [props.variant]
  * @param {string} [props.color] A color token.
  * @param {keyof fontFamilies} [props.weight] Overrides the variant's weight.
+ * @param {number} [props.fontSize] Overrides the variant's size, but not its line height.
  * @param {boolean} [props.isTabular] Gives digits equal widths.
  */
 export function AppText({
@@ -23,17 +24,20 @@ export function AppText({
   weight,
   align,
   isTabular,
+  fontSize,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...textProps
 }) {
   const { colors } = useAppTheme();
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
+        fontSize && { fontSize },
         isTabular && TABULAR_NUMBERS,
         style,
       ]}

@@ -2,11 +2,12 @@ import { ActivityIndicator } from 'react-native';
 import { useAppTheme } from '../../context/AppearanceContext';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TOUCH_SIZE, radii } from '../../theme/layout';
+import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Color tokens of each variant. */
+/** `background` and `foreground` are color tokens. */
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   tinted: { background: 'primaryTint', foreground: 'primary' },
@@ -22,7 +23,11 @@ const VARIANTS = {
     foreground: 'danger',
     hasBorder: true,
   },
-  banner: { background: 'bannerButton', foreground: 'onBanner' },
+  banner: {
+    background: 'bannerButton',
+    foreground: 'onBanner',
+    maxFontScale: MAX_BANNER_FONT_SCALE,
+  },
 };
 
 /**
@@ -42,7 +47,7 @@ export function Button({
 }) {
   const styles = useStyles(buildStyles);
   const { colors } = useAppTheme();
-  const { background, foreground, hasBorder } = VARIANTS[variant];
+  const { background, foreground, hasBorder, maxFontScale } = VARIANTS[variant];
   return (
     <Touchable
       accessibilityLabel={label}
@@ -62,6 +67,7 @@ export function Button({
         variant={size === 'large' ? 'cardTitle' : 'label'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, SCREEN_MARGIN } from '../../theme/layout';
 import { durationsMs } from '../../theme/motion';
@@ -10,6 +10,7 @@ import { IconBadge } from './IconBadge';
 import { Overlay } from './Overlay';
 import { useOverlayState } from './OverlayLayer';
 import { Scrim } from './Scrim';
+import { useOverlayFocus } from './useOverlayFocus';
 
 /**
  * A centered dialog, open while it is mounted. `children`, usually buttons, are stacked below the message.
@@ -28,10 +29,10 @@ export function Dialog(props) {
 function DialogPanel({ icon, hue, title, message, onClose, children }) {
   const styles = useStyles(buildStyles);
   const { top, bottom } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { progress } = useOverlayState();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-
-  useEffect(() => Keyboard.dismiss(), []);
+  const titleRef = useOverlayFocus();
 
   return (
     <View style={[styles.container, { marginTop: top, marginBottom: bottom }]}>
@@ -43,8 +44,9 @@ function DialogPanel({ icon, hue, title, message, onClose, children }) {
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          <IconBadge icon={icon} hue={hue} size={56} />
+          {!isLargeText && <IconBadge icon={icon} hue={hue} size={56} />}
           <AppText
+            ref={titleRef}
             variant="title2"
             align="center"
             role="heading"

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
-import { radii } from '../../theme/layout';
+import { HEADING_MARGIN, radii } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -12,13 +13,16 @@ import { Icon } from './Icon';
  */
 export function EmptyState({ icon, title, message, action }) {
   const styles = useStyles(buildStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View style={styles.ring}>
-        <View style={styles.circle}>
-          <Icon icon={icon} color="primary" size={38} />
+      {!isLargeText && (
+        <View style={styles.ring}>
+          <View style={styles.circle}>
+            <Icon icon={icon} color="primary" size={38} />
+          </View>
         </View>
-      </View>
+      )}
       <AppText variant="title2" align="center" role="heading">
         {title}
       </AppText>
@@ -35,7 +39,8 @@ const buildStyles = ({ colors, shadows }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 32,
+    paddingHorizontal: HEADING_MARGIN,
+    paddingVertical: 32,
   },
   ring: {
     padding: 18,

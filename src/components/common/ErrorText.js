@@ -1,17 +1,9 @@
-import { useEffect } from 'react';
-import { useServices } from '../../context/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 /** A form's error, which a screen reader announces. Renders nothing without a `message`. */
 export function ErrorText({ message, style }) {
-  const { screenReader } = useServices();
-
-  useEffect(() => {
-    if (message) {
-      screenReader.announce(message);
-    }
-  }, [screenReader, message]);
-
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

@@ -1,15 +1,14 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../context/AppearanceContext';
+import { useIsSlow } from '../../hooks/useIsSlow';
 import { EmptyState } from './EmptyState';
-
-/** Most reads finish sooner, and a spinner would only flicker. */
-const SPINNER_DELAY_MS = 300;
 
 /** Shown while a query has no data: a spinner, or its failure with a retry. */
 export function LoadingState({ isError, onRetry }) {
+  const { colors } = useAppTheme();
+  const isSlow = useIsSlow(!isError);
   if (isError) {
     return (
       <EmptyState
@@ -24,21 +23,9 @@ export function LoadingState({ isError, onRetry }) {
       />
     );
   }
-  return <DelayedSpinner />;
-}
-
-function DelayedSpinner() {
-  const { colors } = useAppTheme();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <View style={styles.container}>
-      {isVisible && (
+      {isSlow && (
         <ActivityIndicator color={colors.accent} accessibilityLabel="Loading" />
       )}
     </View>

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TouchableRow } from './TouchableRow';
@@ -29,18 +29,19 @@ export function MenuRow({
       {icon && (
         <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />
       )}
-      <AppText
-        variant="label"
-        color={isDestructive ? 'danger' : 'textPrimary'}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
-      {detail && (
-        <AppText variant="footnote" weight="medium" color="textSecondary">
-          {detail}
+      <View style={styles.text}>
+        <AppText
+          variant="label"
+          color={isDestructive ? 'danger' : 'textPrimary'}
+        >
+          {label}
         </AppText>
-      )}
+        {detail && (
+          <AppText variant="footnote" weight="medium" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
+      </View>
       {isSelected && <Icon icon={Check} color="primary" strokeWidth={2.5} />}
     </TouchableRow>
   );
@@ -48,5 +49,13 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingHorizontal: 16, paddingVertical: 8 },
-  label: { flex: 1 },
+  // The detail moves below a label that leaves it no room.
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
 });

@@ -6,7 +6,7 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlayLayer } from './OverlayLayer';
 
 const SetLayersContext = createContext(null);
@@ -61,6 +61,9 @@ export function Overlay({ durationMs, children }) {
 function LayerRegistration({ durationMs, children }) {
   const setLayers = useContext(SetLayersContext);
   const id = useId();
+
+  // Otherwise typing would go on into a field that the overlay covers.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useLayoutEffect(() => {
     const openLayer = { id, children, durationMs, isOpen: true };

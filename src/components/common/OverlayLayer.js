@@ -13,7 +13,8 @@ const OverlayStateContext = createContext(null);
 /**
  * The state of the surrounding overlay.
  *
- * @returns {{isOpen: boolean, progress: object}} `progress` is a shared value, 0 closed and 1 open.
+ * @returns {{isOpen: boolean, isTopmost: boolean, transitionMs: number, progress: object}}
+ *   `progress` is a shared value, 0 closed and 1 open.
  */
 export function useOverlayState() {
   return useContext(OverlayStateContext);
@@ -54,7 +55,9 @@ export function OverlayLayer({
       aria-hidden={!isTopmost}
       style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}
     >
-      <OverlayStateContext value={{ isOpen, progress }}>
+      <OverlayStateContext
+        value={{ isOpen, isTopmost, transitionMs, progress }}
+      >
         {children}
       </OverlayStateContext>
     </View>

@@ -1,24 +1,52 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useFittedFont } from '../../hooks/useFittedFont';
+import { useStyles } from '../../hooks/useStyles';
 import { HEADING_MARGIN, SCREEN_MARGIN } from '../../theme/layout';
 import { AccentTitle } from './AccentTitle';
 import { AppText } from './AppText';
 
-/** The heading of a tab. `children` are the controls at its right. */
-export function ScreenHeader({ overline, title, accent, style, children }) {
+/** The header does not scroll away, so it must stay short with large text. */
+const MAX_OVERLINE_FONT_SCALE = 1.3;
+
+/**
+ * The heading of a tab. `children` are the controls at its right.
+ *
+ * @param {object} props
+ * @param {boolean} [props.hasDivider] Draws a line between it and content that has scrolled under it.
+ */
+export function ScreenHeader({
+  overline,
+  title,
+  accent,
+  hasDivider = false,
+  style,
+  children,
+}) {
+  const styles = useStyles(buildStyles);
+  const { onLayout, fontProps } = useFittedFont(`${title} ${accent}`, 'title1');
   return (
-    <View style={[styles.header, style]}>
-      <View style={styles.heading}>
-        <AppText variant="overline" color="textSecondary">
+    <View style={[styles.header, hasDivider && styles.divider, style]}>
+      <View style={styles.heading} onLayout={onLayout}>
+        <AppText
+          variant="overline"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_OVERLINE_FONT_SCALE}
+        >
           {overline}
         </AppText>
-        <AccentTitle title={title} accent={accent} />
+        <AccentTitle
+          title={title}
+          accent={accent}
+          numberOfLines={1}
+          {...fontProps}
+        />
       </View>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const buildStyles = ({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -26,6 +54,9 @@ const styles = StyleSheet.create({
     paddingLeft: HEADING_MARGIN,
     paddingRight: SCREEN_MARGIN,
     paddingVertical: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.background,
   },
+  divider: { borderBottomColor: colors.border },
   heading: { flex: 1, gap: 2 },
 });

@@ -1,24 +1,18 @@
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../hooks/useStyles';
 import { HEADING_MARGIN, radii, SCREEN_MARGIN } from '../../theme/layout';
-import { createTiming, durationsMs } from '../../theme/motion';
+import { durationsMs } from '../../theme/motion';
 import { AccentTitle } from './AccentTitle';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
-import { useOverlayState } from './OverlayLayer';
 import { Scrim } from './Scrim';
-
-const DISMISS_DRAG_POINTS = 80;
+import { useOverlayFocus } from './useOverlayFocus';
+import { useSheetMotion } from './useSheetMotion';
 
 /**
  * A bottom sheet, open while it is mounted. It stays above the keyboard, and its
@@ -31,6 +25,7 @@ const DISMISS_DRAG_POINTS = 80;
  * @param {import('react').ReactNode} [props.headerAction]
  * @param {import('react').ReactNode} [props.footer] Stays visible below the scrolling content.
  * @param {boolean} [props.hasOwnList] Fills the screen and leaves scrolling to a list in `children`.
+ * @param {object} [props.scrollRef] Receives the `ScrollView` around `children`.
  */
 export function Sheet(props) {
   return (
@@ -48,11 +43,13 @@ function SheetPanel({
   headerAction,
   footer,
   hasOwnList = false,
+  scrollRef,
   children,
 }) {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const { dragGesture, motionStyle } = useSheetMotion(onClose);
+  const titleRef = useOverlayFocus();
 
   return (
     <KeyboardAvoidingView
@@ -74,6 +71,7 @@ function SheetPanel({
             <View style={styles.handle} />
             <View style={styles.header}>
               <AccentTitle
+                ref={titleRef}
                 variant="title2"
                 title={title}
                 accent={accent}
@@ -94,6 +92,7 @@ function SheetPanel({
           children
         ) : (
           <ScrollView
+            ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -105,33 +104,6 @@ function SheetPanel({
       </Animated.View>
     </KeyboardAvoidingView>
   );
-}
-
-function useSheetMotion(onClose) {
-  const { progress } = useOverlayState();
-  const isMotionReduced = useReducedMotion();
-  const dragPoints = useSharedValue(0);
-
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onUpdate(event => dragPoints.set(Math.max(0, event.translationY)))
-    .onEnd(event => {
-      dragPoints.set(withTiming(0, createTiming(durationsMs.sheet)));
-      if (event.translationY > DISMISS_DRAG_POINTS) {
-        onClose();
-      }
-    });
-
-  const motionStyle = useAnimatedStyle(() => ({
-    opacity: isMotionReduced ? progress.get() : 1,
-    transform: [
-      { translateY: isMotionReduced ? 0 : `${(1 - progress.get()) * 100}%` },
-      { translateY: dragPoints.get() },
-    ],
-  }));
-
-  return { dragGesture, motionStyle };
 }
 
 const buildStyles = ({ colors }) => ({

@@ -58,6 +58,8 @@ const buildStyles = ({ colors }) => ({
   field: { gap: 8 },
   labelRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 12,
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: 4,

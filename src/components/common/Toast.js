@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import FlashMessage, {
@@ -7,19 +8,24 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../context/ServicesContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
 import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme/layout';
 import { durationsMs } from '../../theme/motion';
+import { MAX_BANNER_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 const SHORT_DURATION_MS = 3000;
 /** Long enough to read an error or reach a button. */
 const LONG_DURATION_MS = 6000;
 
 /**
- * Shows a short message at the top of the screen.
+ * Shows a short message at the top of the screen. While a screen reader is on, one
+ * with an `action` stays until it is dismissed or replaced.
  *
  * @param {string} message
  * @param {{icon?: object, isError?: boolean, action?: {label: string, onPress: () => void}}} [options]
@@ -27,7 +33,13 @@ const LONG_DURATION_MS = 6000;
 export function showToast(message, { icon, isError = false, action } = {}) {
   showMessage({
     message,
-    content: { icon: isError ? CircleAlert : icon, action },
+    content: {
+      icon: isError ? CircleAlert : icon,
+      action,
+      announcement: action
+        ? `${message}\n${action.label} is at the top of the screen.`
+        : message,
+    },
     duration: isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
@@ -60,15 +72,23 @@ export function ToastHost() {
 function Toast({ message: toast }) {
   const styles = useStyles(buildStyles);
   const { screenReader } = useServices();
+  const isLargeText = useIsLargeText();
   const { icon, action } = toast.content;
+  const isPersistent = useIsScreenReaderEnabled() && action !== undefined;
 
-  useEffect(() => screenReader.announce(toast.message), [screenReader, toast]);
+  useEffect(
+    () => screenReader.announce(toast.content.announcement),
+    [screenReader, toast],
+  );
 
   // The library's own timer can start after it has unmounted.
   useEffect(() => {
+    if (isPersistent) {
+      return undefined;
+    }
     const timer = setTimeout(() => hideMessage(), toast.duration);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isPersistent]);
 
   function runAction() {
     hideMessage();
@@ -79,19 +99,36 @@ function Toast({ message: toast }) {
     <Pressable
       accessible={false}
       onPress={() => hideMessage()}
-      style={styles.toast}
+      style={[styles.toast, !isLargeText && styles.row]}
     >
-      {icon && <Icon icon={icon} color="onBanner" />}
-      <AppText variant="label" color="onBanner" style={styles.message}>
-        {toast.message}
-      </AppText>
+      <View style={[styles.row, styles.summary]}>
+        {icon && <Icon icon={icon} color="onBanner" />}
+        <AppText
+          variant="label"
+          color="onBanner"
+          maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
+          style={styles.message}
+        >
+          {toast.message}
+        </AppText>
+      </View>
       {action && (
-        <Button
-          label={action.label}
-          variant="banner"
-          size="small"
-          onPress={runAction}
-        />
+        <View style={[styles.row, styles.actions]}>
+          <Button
+            label={action.label}
+            variant="banner"
+            size="small"
+            onPress={runAction}
+          />
+          {isPersistent && (
+            <IconButton
+              icon={X}
+              color="onBanner"
+              accessibilityLabel="Dismiss message"
+              onPress={() => hideMessage()}
+            />
+          )}
+        </View>
       )}
     </Pressable>
   );
@@ -106,9 +143,7 @@ const buildStyles = ({ colors, shadows }) => ({
     pointerEvents: 'box-none',
   },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
+    justifyContent: 'center',
     minHeight: 56,
     marginTop: 6,
     marginHorizontal: 12,
@@ -119,5 +154,8 @@ const buildStyles = ({ colors, shadows }) => ({
     backgroundColor: colors.banner,
     boxShadow: shadows.overlay,
   },
-  message: { flex: 1, paddingVertical: 4, paddingRight: 10 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexGrow: 1, flexShrink: 1, gap: 10 },
+  message: { flexShrink: 1, paddingVertical: 4, paddingRight: 10 },
+  actions: { justifyContent: 'flex-end' },
 });

@@ -27,14 +27,16 @@ function isMainlyMoney({ money, reminders }, content) {
   return !/ \w{3,}[.!?]\s+\w/.test(textBeforeAmount);
 }
 
-function extractContent(text, hasReminder) {
+/** A reschedule keeps its time, which is all that it has to say. */
+function extractContent(text, { reminders, isReschedule }) {
   const fluentText = removeHesitations(text);
-  const content = hasReminder
-    ? removeRequestWording(removeTimeWording(fluentText)).replace(
-        APPOINTMENT_LEAD_IN,
-        '',
-      )
-    : removeRequestWording(fluentText);
+  const content =
+    reminders.length > 0 && !isReschedule
+      ? removeRequestWording(removeTimeWording(fluentText)).replace(
+          APPOINTMENT_LEAD_IN,
+          '',
+        )
+      : removeRequestWording(fluentText);
   return splitWords(content).every(word => STOP_WORDS.has(word))
     ? text
     : content;
@@ -55,9 +57,7 @@ export function analyzeNote(fullText, { notebookNames, capturedAt, model }) {
   const { notebook, text } = parseNotebookRequest(excerpt, notebookNames);
   const parsed = parseUtterance(text, { ...PARSER_SETTINGS, now: capturedAt });
   const isForeign = isForeignText(text, model.isKnownWord);
-  const content = isForeign
-    ? text
-    : extractContent(text, parsed.reminders.length > 0);
+  const content = isForeign ? text : extractContent(text, parsed);
   return {
     ...parsed,
     requestedNotebook: notebook,

@@ -7,6 +7,8 @@ import { findMoney } from './money/findMoney';
 import { removeDuplicates } from './removeDuplicates';
 import { scanText } from './scanText';
 import { resolveTimes } from './times/resolveTimes';
+import { maskSpans } from './tokens/tokenQueries';
+import { MASKS } from './tokens/vocabulary';
 
 // iOS keeps 64 pending notifications, and one pasted note must not use them all.
 const MAX_TIME_COUNT = 20;
@@ -28,9 +30,14 @@ function selectDistinctTimes(times) {
   return removeDuplicates(times, time => time.at).slice(0, MAX_TIME_COUNT);
 }
 
-/** "Today" is no past date, though a to-do needs to hear that its default hour has gone. */
-function isWholeCurrentDay({ isToday, hasClockTime, hasDayPart }) {
-  return isToday && !hasClockTime && !hasDayPart;
+/**
+ * Whether the user would expect a reminder for `time`. "Met Ana on Monday" asks for
+ * none, and neither does a bare "today" outside a to-do.
+ */
+function expectsReminder(time, isTask) {
+  const isWholeCurrentDay =
+    time.isToday && !time.hasClockTime && !time.hasDayPart;
+  return !time.isPastTense && (isTask || !isWholeCurrentDay);
 }
 
 /**
@@ -56,23 +63,31 @@ function isWholeCurrentDay({ isToday, hasClockTime, hasDayPart }) {
  * }} Every list is in spoken order, and every `raw` is a substring of `text`.
  */
 export function parseUtterance(text, options) {
-  const { tokens, maskedTokens, links, phones, addresses, timePhrases } =
-    scanText(text, options);
+  const {
+    tokens,
+    maskedTokens,
+    narration,
+    links,
+    phones,
+    addresses,
+    timePhrases,
+  } = scanText(text, options);
   const times = resolveTimes(timePhrases, options);
   const { entries, outOfRangeAmounts, entryTimes } = findMoney(
     text,
     maskedTokens,
     times,
-    options,
+    { ...options, narration },
   );
-  const isTask = hasTaskWording(maskedTokens);
+  const ownTokens = maskSpans(maskedTokens, narration.spans, MASKS.narration);
+  const isTask = hasTaskWording(ownTokens);
 
   const otherTimes = times.filter(
     time => !entryTimes.some(entryTime => entryTime.at === time.at),
   );
   const futureTimes = otherTimes.filter(time => time.at > options.now);
   const pastTimes = otherTimes.filter(
-    time => time.at <= options.now && (isTask || !isWholeCurrentDay(time)),
+    time => time.at <= options.now && expectsReminder(time, isTask),
   );
   const places = [...addresses, ...findNamedPlaces(maskedTokens)].sort(
     (left, right) => left.start - right.start,
@@ -99,6 +114,6 @@ export function parseUtterance(text, options) {
     places: createEntities(text, places),
     // Lines of expenses are a ledger, not things to tick off.
     listItems:
-      entries.length > 0 && !isTask ? [] : findListItems(text, maskedTokens),
+      entries.length > 0 && !isTask ? [] : findListItems(text, ownTokens),
   };
 }

@@ -1,7 +1,9 @@
 import { findAddresses } from './entities/findAddresses';
 import { findLinks } from './entities/findLinks';
 import { findPhones } from './entities/findPhones';
+import { findNarration } from './intent/narration';
 import { findTimePhrases } from './times/findTimePhrases';
+import { isNarratedTime } from './times/isNarratedTime';
 import { maskSpans } from './tokens/tokenQueries';
 import { tokenizeText } from './tokens/tokenizeText';
 import { MASKS } from './tokens/vocabulary';
@@ -22,5 +24,16 @@ export function scanText(text, { now = 0, isDayFirst = false } = {}) {
   maskedTokens = maskSpans(maskedTokens, addresses, MASKS.address);
   const timePhrases = findTimePhrases(maskedTokens, { now, isDayFirst });
   maskedTokens = maskSpans(maskedTokens, timePhrases, MASKS.time);
-  return { tokens, maskedTokens, links, phones, addresses, timePhrases };
+  const narration = findNarration(text, maskedTokens);
+  return {
+    tokens,
+    maskedTokens,
+    narration,
+    links,
+    phones,
+    addresses,
+    timePhrases: timePhrases.filter(
+      phrase => !isNarratedTime(text, phrase, narration),
+    ),
+  };
 }

@@ -1,12 +1,18 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
+import { MIN_DICTATION_CHARACTERS } from '../../parsing/intent/narration';
 import { createListCache } from '../createListCache';
 import { NOTEBOOK_NAMES } from '../notebookNames';
 import { splitWords } from '../wording/words';
 import { hasOtherDate } from './conflicts';
 import { findOpenList } from './findOpenList';
+import { isRescheduledEvent } from './isRescheduledEvent';
 import { isSameMatter } from './isSameMatter';
 import { parseStatement } from './parseStatement';
 import { countSharedTerms } from './termOverlap';
+
+/** After this long, a call about a topic is another call than one that named none. */
+const MAX_CALL_AGE_MS = millisecondsInWeek;
 
 const TOPIC = /\b(?:about|regarding) (.+)/i;
 const PAST_EVENT =
@@ -23,27 +29,25 @@ function canTakeMoney(statement, title) {
 /** What happened on an earlier day is not what happened today, even in the same words. */
 function isEarlierRecord({ title, notebook, updatedAt }, capturedAt) {
   const isRecord =
-    notebook === NOTEBOOK_NAMES.journal ||
-    notebook === NOTEBOOK_NAMES.expenses ||
-    PAST_EVENT.test(title);
+    notebook === NOTEBOOK_NAMES.journal || PAST_EVENT.test(title);
   return isRecord && !isSameDay(updatedAt ?? capturedAt, capturedAt);
 }
 
 /** The title "Call the plumber" leaves its topic to the summary. */
-function hasOtherTopic(note, { summary = '' }) {
-  const [noteTerms, summaryTerms] = [note.content, summary].map(
+function hasOtherTopic(note, { title, summary = '', updatedAt }, capturedAt) {
+  const [noteTerms, targetTerms] = [note.content, `${title} ${summary}`].map(
     text => parseStatement(TOPIC.exec(text)?.[1] ?? '').terms,
   );
   return (
     noteTerms.length > 0 &&
-    summaryTerms.length > 0 &&
-    !noteTerms.some(term => summaryTerms.includes(term))
+    (targetTerms.length > 0 || capturedAt - updatedAt > MAX_CALL_AGE_MS) &&
+    !noteTerms.some(term => targetTerms.includes(term))
   );
 }
 
 function canMerge(note, statement, { recentNote, title }, capturedAt) {
-  const isTaskForExpense =
-    statement.action && recentNote.notebook === NOTEBOOK_NAMES.expenses;
+  // A ledger line such as "Gas" is finished, and shares its one word with many notes.
+  const isExpense = recentNote.notebook === NOTEBOOK_NAMES.expenses;
   const isWeakMatchInOtherNotebook =
     (recentNote.notebook ?? note.notebook) !== note.notebook &&
     statement.action !== title.action &&
@@ -54,10 +58,10 @@ function canMerge(note, statement, { recentNote, title }, capturedAt) {
     (note.money.length === 0 || canTakeMoney(statement, title)) &&
     (note.isReschedule || !hasOtherDate(splitWords(note.text), title.words)) &&
     (recentNote.hasOpenList || !isLongerList) &&
-    !isTaskForExpense &&
+    !isExpense &&
     !isWeakMatchInOtherNotebook &&
     !isEarlierRecord(recentNote, capturedAt) &&
-    !hasOtherTopic(note, recentNote)
+    !hasOtherTopic(note, recentNote, capturedAt)
   );
 }
 
@@ -85,10 +89,18 @@ export function createMergeMatcher() {
   const parseTitles = createListCache(parseStatement);
 
   function findSameMatter(note, recentNotes, capturedAt) {
+    // A long dictation touches many matters, and each "History lecture" is a new one.
+    if (note.content.length >= MIN_DICTATION_CHARACTERS) {
+      return undefined;
+    }
     const statement = parseStatement(note.content);
     const matches = parseTitles(recentNotes.map(({ title }) => title))
       .map((title, index) => ({ title, recentNote: recentNotes[index] }))
-      .filter(({ title }) => isSameMatter(statement, title))
+      .filter(
+        ({ title }) =>
+          isSameMatter(statement, title) ||
+          (note.isReschedule && isRescheduledEvent(statement, title)),
+      )
       .filter(match => canMerge(note, statement, match, capturedAt));
     return selectBestMatch(matches, statement);
   }

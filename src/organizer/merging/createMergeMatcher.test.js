@@ -58,6 +58,44 @@ test.each([
   expect(await isMerged(text, title)).toBe(false);
 });
 
+test.each([
+  ['Drinks with Tom moved to Friday', 'Drinks with Tom at The Crown', true],
+  ['haircut moved to 4:30pm', "Noah's haircut", true],
+  ['Dinner with Sandra moved to Friday', 'Dinner with Raj', false],
+  ['Dentist moved to Friday', 'Dentist insurance form', false],
+])(
+  'whether the reschedule %j joins %j is %s',
+  async (text, title, expected) => {
+    expect(await isMerged(text, title)).toBe(expected);
+  },
+);
+
+test('a remark does not join a ledger line', async () => {
+  expect(
+    await isMerged('Gas is 4.89 a gallon', 'Gas', { notebook: 'Expenses' }),
+  ).toBe(false);
+});
+
+test('a long dictation does not join a note with the same title', async () => {
+  const text = `History lecture. ${'The banks had lent far more than they held. '.repeat(5)}`;
+
+  expect(await isMerged(text, 'History lecture')).toBe(false);
+});
+
+test.each([
+  [2, true],
+  [20, false],
+])(
+  'whether a call about a topic joins a call from %i days ago is %s',
+  async (dayCount, expected) => {
+    const updatedAt = subDays(CAPTURED_AT, dayCount).getTime();
+
+    expect(
+      await isMerged('Call Dave about the ladder', 'Call Dave', { updatedAt }),
+    ).toBe(expected);
+  },
+);
+
 test.each(['Coffee', 'Buy coffee'])(
   'an expense does not join %j',
   async title => {
@@ -120,6 +158,15 @@ describe('with open lists', () => {
     ['Also capers', null],
   ])('%j has the target %j', async (text, expected) => {
     expect(await findTargetId(text, lists)).toBe(expected);
+  });
+
+  test('an afterthought reaches its list past a note on another topic', async () => {
+    const targetId = await findTargetId('Oh, and crackers', [
+      { id: 'photos', title: 'Picture day', notebook: 'Kids' },
+      { ...lists[1], updatedAt: CAPTURED_AT },
+    ]);
+
+    expect(targetId).toBe('groceries');
   });
 
   test('an afterthought joins the list that was just dictated', async () => {

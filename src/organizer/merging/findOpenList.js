@@ -28,10 +28,9 @@ function findNamedList(recentNotes, listName) {
   );
 }
 
-function continuesList(note, newestNote, capturedAt) {
+function continuesList(note, recentNote, capturedAt) {
   return (
-    newestNote?.hasOpenList &&
-    capturedAt - newestNote.updatedAt <= CONTINUATION_WINDOW_MS &&
+    capturedAt - recentNote.updatedAt <= CONTINUATION_WINDOW_MS &&
     (note.listName === '' || CONTINUATION.test(note.text)) &&
     parseListAddition(note.text).length > 0
   );
@@ -42,8 +41,14 @@ export function findOpenList(note, recentNotes, capturedAt) {
   if (note.listName) {
     return findNamedList(recentNotes, note.listName);
   }
-  if (continuesList(note, recentNotes[0], capturedAt)) {
-    return recentNotes[0];
+  // Once another note has come between them, the topic must agree too.
+  const latestList = recentNotes.find(
+    (recentNote, index) =>
+      recentNote.hasOpenList &&
+      (index === 0 || recentNote.notebook === note.notebook),
+  );
+  if (latestList && continuesList(note, latestList, capturedAt)) {
+    return latestList;
   }
   // "Add tea to the list" means the shopping list, and "add ironing to my list" does not.
   return note.listName === '' && note.notebook === NOTEBOOK_NAMES.shopping

@@ -99,7 +99,7 @@ function createTermSet(list) {
 /** Terms that never tell two things apart: "the dentist" is "the dentist appointment". */
 export const FILLER_TERMS = createTermSet(`
   appointment reservation number deadline due date time new fresh extra few
-  couple dozen quick annual usual urgent ready overdue low nearly almost finally
+  couple dozen quick annual usual urgent ready overdue low nearly almost
   sometime first remind`);
 
 /** Nouns that a restated task may add or omit: "pay the gas" and "pay the gas bill". */

@@ -36,7 +36,7 @@ const DANGLING_WORDS = new Set([
   ...createWordSet(`
     a an the my our your their i we to of for with at from about next based
     according just only even right what that said says think thinking thought
-    know wonder wondering remember forget sure more minutes hour hours day days week`),
+    need needs want wants know wonder wondering remember forget sure more minutes hour hours day days week`),
 ]);
 
 function endsWithComma(token) {

@@ -11,6 +11,7 @@ import { splitTitle } from './splitTitle';
 const PAYMENT_WORDS = createWordSet('paid spent got received cost bought');
 
 const ENTITY_INTRODUCTION = /[\s,:]*(?:\b(?:on|at|is|from|to) )?$/i;
+const CLOSING_VERB = /\b(?:check|check out|look up|try|use|visit|call|text)$/i;
 
 /** The card shows the amounts, so the title is their labels and the summary is for other details. */
 function splitMoneyNote({ content, money }) {
@@ -48,7 +49,9 @@ function moveClosingEntity({ head, tail }, entityText) {
   }
   const subject = head.slice(0, offset).replace(ENTITY_INTRODUCTION, '');
   const entity = head.slice(offset).replace(/\w$/, '$&,');
-  return selectTopicWords(splitWords(subject)).length > 1
+  // In "said to check out example.com" the entity is the object.
+  return selectTopicWords(splitWords(subject)).length > 1 &&
+    !CLOSING_VERB.test(subject)
     ? { head: subject, tail: `${entity} ${tail}` }
     : { head, tail };
 }

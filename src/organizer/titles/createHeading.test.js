@@ -11,6 +11,11 @@ test.each([
   ['Can you please remind me to descale the kettle?', 'Descale the kettle'],
   ["Don’t let me forget to, to sign Mia's slip", "Sign Mia's slip"],
   ['Note to self: stretch more', 'Stretch more'],
+  [
+    'Remind me when I get home to water the ferns',
+    'Water the ferns when I get home',
+  ],
+  ['Remind me to pick up, pick up the parcel', 'Pick up the parcel'],
   ['add weeding to my to do list', 'Weeding'],
 ])(
   'request wording and hesitations are left out of %j',
@@ -24,6 +29,14 @@ test.each([
   ['Tomorrow at 9, drop the van off', 'Drop the van off'],
   ['Remind me every weekday at 7:30 to stretch', 'Stretch'],
   ['Set a reminder for 5pm to ring Noor', 'Ring Noor'],
+  ['Soccer every Tuesday and Thursday at 5.30', 'Soccer'],
+  ['Recycling every other Tuesday', 'Recycling'],
+  ['Out of office April 12th to the 16th', 'Out of office'],
+  ['Dentist tomorrow at 8, no wait, 8.30', 'Dentist'],
+  ['Ring the bank first thing tomorrow', 'Ring the bank'],
+  ['Movie night Saturday at 7', 'Movie night'],
+  ['Team lunch is Thursday at noon at Chipotle', 'Team lunch at Chipotle'],
+  ['Grandma is coming Friday', 'Grandma is coming'],
   ['I have a fitting with Ines on Thursday at 10', 'Fitting with Ines'],
 ])('the reminder time is left out of %j', async (text, title) => {
   expect(await getHeading(text)).toEqual([title, '']);
@@ -35,6 +48,9 @@ test.each([
   "Prepare for tomorrow's hearing",
   'Ask Helen for Monday off',
   'The viewing moved to Friday at 4',
+  'Dinner is now at 7.30',
+  'Finals start May 3rd',
+  'The flight lands Friday at 6 p.m.',
 ])('a time that the sentence needs stays in %j', async text => {
   expect(await getHeading(text)).toEqual([text, '']);
 });
@@ -165,6 +181,7 @@ test.each([
 test.each([
   'Morgen um 9 Uhr den Zahnarzt anrufen',
   'iPhone case',
+  'Ana said to check out example.com',
   'Tomorrow at 5',
   '🎉🎉🎉',
 ])('%j is its own title', async text => {

@@ -27,10 +27,11 @@ function shortenText(text, maxLength) {
   return `${sanitizeText(words).replace(/[,.;:]$/, '')}…`;
 }
 
-/** Formats `text` as a title: one capitalized line with no closing full stop. */
+/** Formats `text` as a title: one capitalized line with no closing full stop, except that of "p.m.". */
 export function formatTitle(text) {
   const line = collapseWhitespace(text);
-  const title = line.replace(/[ ,.;:。]+$/, '') || line;
+  const title =
+    line.replace(/[ ,.;:。]+$/, '').replace(/\b[ap]\.m$/, '$&.') || line;
   return shortenText(applySentenceCase(title), MAX_TITLE_LENGTH);
 }
 

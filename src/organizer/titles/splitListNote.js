@@ -3,7 +3,7 @@ import { PREFERRED_TITLE_LENGTH } from './splitTitle';
 
 const LIST_TITLES_BY_VERB = [
   [/\b(?:buy|need|grab|get|order|pick up|out of)\b/i, 'Shopping list'],
-  [/\b(?:pack|bring)\b/i, 'Packing list'],
+  [/\bpack\b/i, 'Packing list'],
 ];
 
 const LIST_LABEL = /^([^:,\n]+):\s/;
@@ -41,7 +41,10 @@ function findListTitle(note) {
     return undefined;
   }
   const [opening] = content.toLowerCase().split(listItems[0].toLowerCase());
-  return LIST_TITLES_BY_VERB.find(([verb]) => verb.test(opening))?.[1];
+  // A list that comes after the first sentence is not what the note is about.
+  return /[.!?] /.test(opening)
+    ? undefined
+    : LIST_TITLES_BY_VERB.find(([verb]) => verb.test(opening))?.[1];
 }
 
 function getTextAfterList({ content, listItems }) {

@@ -48,6 +48,11 @@ const TASK_LIST_REQUEST = new RegExp(
   'i',
 );
 const INNER_REQUEST = /, (?:can you |please )*remind me to /i;
+/** "remind me when I get home to water the plants" */
+const CONDITION_BEFORE_TASK = new RegExp(
+  `(remind me) ((?:when|once|before|after) [^,.]+?),? (to ${TASK_VERB} [^,.]+)`,
+  'i',
+);
 const NEGATED_TASK = /^not (?:to )?(\w+)/;
 const POLITE_QUESTION = /^(?:\w+,? )?(?:can|could|will|would) you /i;
 const SIGN_OFF = /(?:,? please|[,.] (?:thanks|thank you|okay|yeah))[.!?]*$/i;
@@ -64,7 +69,7 @@ export function removeLeadIns(text) {
 
 /** Removes wording addressed to the app: "okay, remind me to call Al" gives "call Al". */
 export function removeRequestWording(text) {
-  const content = removeLeadIns(text)
+  const content = removeLeadIns(text.replace(CONDITION_BEFORE_TASK, '$1 $3 $2'))
     .replace(TASK_LIST_REQUEST, '$1')
     .replace(INNER_REQUEST, ', ')
     .replace(SIGN_OFF, '')

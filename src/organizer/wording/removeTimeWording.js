@@ -5,10 +5,19 @@ import {
 } from '../../parsing/tokens/vocabulary';
 import { createWordSet } from '../../parsing/tokens/wordLists';
 import { findTimeSpans } from '../../parsing/times/findTimeSpans';
-import { normalizeSpacing, splitWords } from './words';
+import { capitalizeFirstLetter } from '../../utils/text';
+import { isFiniteVerb } from './grammarWords';
+import { STOP_WORDS, normalizeSpacing, splitWords } from './words';
 
 const CLAUSE_START = /^ (?:i|we|it['’]s|that['’]s)\b/i;
 const CLAUSE_END = /[,.;!?]\s|\n/;
+const CLOSING_COPULA = /(?: is| are) $/i;
+
+/** What can follow an event's name once its time is gone: nothing, or its venue. */
+const EVENT_CONTINUATION = /^(?:$|[.;!\n]| (?:at|in) )/;
+
+/** The "night" of "movie night Friday" names the event as well as its time. */
+const EVENT_DAY_PART = /^(?:morning|evening|night) (?!of )/i;
 
 /** After one of these, a time belongs to the request: "set a reminder for noon". */
 const REQUEST_NOUNS = createWordSet('reminder alarm alert calendar list');
@@ -20,7 +29,7 @@ const WORDS_NEEDING_A_TIME = new Set([
   ...NEGATIONS,
   ...createWordSet(`
     about after before for from of or since than till to until due it's expires
-    ends starts opens closes arrives leaves lands`),
+    ends start starts begin begins renews opens closes arrives leaves lands`),
 ]);
 
 /** Before one of these, a time is a subject or an object: "Friday is fine". */
@@ -55,20 +64,39 @@ function isRemovable(textBefore, timeText, textAfter) {
   );
 }
 
+/** "The exam is on Friday" is titled "The exam", but "it is on Friday" names nothing. */
+function removeClosingCopula(textBefore, textAfter) {
+  const subject = textBefore.replace(CLOSING_COPULA, ' ');
+  const words = splitWords(subject);
+  const namesEvent =
+    !CLAUSE_END.test(subject) &&
+    !STOP_WORDS.has(words[words.length - 1]) &&
+    !words.some(isFiniteVerb) &&
+    EVENT_CONTINUATION.test(textAfter);
+  return namesEvent ? subject : textBefore;
+}
+
+function removeSpan(text, span) {
+  const start =
+    span.start +
+    (EVENT_DAY_PART.exec(text.slice(span.start, span.end))?.[0].length ?? 0);
+  const textAfter = text.slice(span.end);
+  const textBefore = removeClosingCopula(text.slice(0, start), textAfter);
+  if (!isRemovable(textBefore, text.slice(start, span.end), textAfter)) {
+    return text;
+  }
+  if (/[.!?] $/.test(textBefore)) {
+    return (
+      textBefore + capitalizeFirstLetter(textAfter.replace(/^[\s,.]+/, ''))
+    );
+  }
+  return textBefore + (CLAUSE_START.test(textAfter) ? ',' : ' ') + textAfter;
+}
+
 /**
  * Removes each time from `text` where the sentence still reads without it.
  * A card shows the reminder itself, and "tomorrow" in a title is soon wrong.
  */
 export function removeTimeWording(text) {
-  const remainder = findTimeSpans(text).reduceRight(
-    (current, { start, end }) => {
-      const textBefore = current.slice(0, start);
-      const textAfter = current.slice(end);
-      return isRemovable(textBefore, current.slice(start, end), textAfter)
-        ? textBefore + (CLAUSE_START.test(textAfter) ? ',' : ' ') + textAfter
-        : current;
-    },
-    text,
-  );
-  return normalizeSpacing(remainder);
+  return normalizeSpacing(findTimeSpans(text).reduceRight(removeSpan, text));
 }

@@ -46,7 +46,7 @@ export const STOP_WORDS = new Set([
     both all across against along behind beside inside onto outside past per
     there they've am being than what why how whether what's let's me us him them
     myself im ive s here too also just really very still again already maybe
-    probably actually definitely please ok okay oh um uh yeah well now soon later
+    probably actually definitely finally please ok okay oh um uh yeah well now soon later
     asap yet more thing things stuff something gonna gotta`),
 ]);
 

@@ -7,7 +7,7 @@ const GENERIC_DOMAINS = createWordSet('com org net edu gov');
 const UNAMBIGUOUS_DOMAINS = new Set([
   ...GENERIC_DOMAINS,
   ...createWordSet(`
-    io co ai app dev info biz xyz tv fm gg ly mil int mobi wiki tech blog
+    io co ai app dev info biz xyz tv fm gg ly mil int mobi wiki tech blog fyi
     us uk eu de fr es nl ch se dk fi ie pt cz gr hu ro ru ua tr ca mx br ar cl au nz jp cn kr
     tw hk sg za ng ke il ae
   `),

@@ -58,9 +58,11 @@ function readCapitalizedPlace(tokens, prepositionIndex) {
     (nameEnd > startIndex + 1 && isPlaceType(getWord(tokens, nameEnd - 1))) ||
     (preposition === 'at' && !NON_LOCATIVE_WORDS.has(governingWord)) ||
     (preposition === 'to' && TRAVEL_WORDS.has(governingWord));
-  return isPlace
-    ? tokens.slice(startIndex, findTownEnd(tokens, nameEnd))
-    : null;
+  // "at The Crown"
+  const nameStart = tokens[prepositionIndex + 1].isCapitalized
+    ? prepositionIndex + 1
+    : startIndex;
+  return isPlace ? tokens.slice(nameStart, findTownEnd(tokens, nameEnd)) : null;
 }
 
 /** "at central park", typed without capitals; "at the park" names none. */

@@ -21,3 +21,9 @@ test.each([
 ])('what a map cannot find is no place: %j', text => {
   expect(parseText(text).places).toEqual([]);
 });
+
+test('a capitalized article is part of the name', () => {
+  expect(parseText('drinks at The Crown').places).toMatchObject([
+    { value: 'The Crown' },
+  ]);
+});

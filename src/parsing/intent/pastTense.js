@@ -125,6 +125,9 @@ export function isInPastTense(tokens, startIndex, endIndex) {
   }
   if (
     precedingWords[0] === 'since' ||
+    precedingWords.some(
+      (word, index) => word === 'used' && precedingWords[index - 1] === 'to',
+    ) ||
     (precedingWords[0] === 'from' && RESULT_NOUNS.has(precedingWords[1]))
   ) {
     return true;

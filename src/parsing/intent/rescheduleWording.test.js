@@ -6,6 +6,7 @@ test.each([
   'make it Friday instead',
   'Friday instead of Thursday',
   'the vet is now at 4',
+  'the vet is actually at 4.30',
 ])('rescheduling wording: %j', text => {
   expect(parseText(text).isReschedule).toBe(true);
 });
@@ -15,6 +16,7 @@ test.each([
   'move the sofa to the garage tomorrow',
   'use oat milk instead of cream tomorrow',
   'Ana moved to Leeds',
+  'work shift Sunday 12 to 6',
 ])('no rescheduling wording: %j', text => {
   expect(parseText(text).isReschedule).toBe(false);
 });

@@ -16,7 +16,7 @@ import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
 /** Verbs that commonly open a to-do. */
 export const TASK_VERBS = createWordSet(`
   add answer apply arrange ask assemble attend back bake book bring brush build buy call
-  cancel change charge chase check choose clean clear close collect complete confirm
+  cancel change charge chase check choose claim clean clear close collect complete confirm
   contact cook copy create cut decide declutter defrost delete deliver deposit discuss do
   donate download draft drop edit email empty feed fetch file fill find finish fix fold
   follow forward get give go grab hang hire install invite iron learn leave listen lock look
@@ -91,6 +91,13 @@ function precedesClause(tokens, index) {
   );
 }
 
+/** Whether a sentence or clause of `tokens`, with times masked, opens with a task verb. */
+export function hasImperative(tokens) {
+  return splitTokens(tokens, (_token, index) =>
+    precedesClause(tokens, index),
+  ).some(isImperative);
+}
+
 function hasTaskPhrase(tokens) {
   let index = 0;
   while (index < tokens.length) {
@@ -105,10 +112,5 @@ function hasTaskPhrase(tokens) {
 
 /** Whether `tokens`, with times masked, hold an imperative or a phrase such as "need to". */
 export function hasTaskWording(tokens) {
-  return (
-    hasTaskPhrase(tokens) ||
-    splitTokens(tokens, (_token, index) => precedesClause(tokens, index)).some(
-      isImperative,
-    )
-  );
+  return hasTaskPhrase(tokens) || hasImperative(tokens);
 }

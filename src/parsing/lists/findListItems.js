@@ -6,6 +6,7 @@ import {
   readAfterthoughtItems,
   readBareItems,
   readNamedListItems,
+  readTaskItems,
   readVerbItems,
 } from './spokenLists';
 
@@ -15,6 +16,7 @@ const MAX_ITEM_COUNT = 100;
 // "Buy cat food" is a to-do, not a list; once a list exists, one thing is enough.
 const NEW_LIST_READERS = [
   { read: readNamedListItems, minCount: 1 },
+  { read: readTaskItems, minCount: 3 },
   { read: readVerbItems, minCount: 2 },
   { read: readBareItems, minCount: 1 },
 ];

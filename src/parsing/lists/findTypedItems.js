@@ -4,6 +4,9 @@ const BULLET =
   /^(?:[-*•–·] ?(?:\[[ x]?\])?|\[[ x]?\]|[☐□]|\d{1,2}[.)](?!\d))\s*/i;
 const HEADING =
   /:$|\blist$|^(?:groceries|shopping|packing|to[- ]?(?:do|buy)|buy)$/i;
+// "Pack for Rome", "Things to fix"
+const HEADING_OPENING =
+  /^(?:pack|packing|buy|things|stuff|ingredients|supplies) (?:for|from|at|to) /i;
 const SENTENCE_END = /[.!?,]$/;
 // Without bullets or a heading, fewer or longer lines are just a note with line breaks.
 const MIN_PLAIN_LINE_COUNT = 3;
@@ -20,7 +23,7 @@ function selectItemLines(lines) {
   if (bulletLines.length > 1) {
     return bulletLines.map(line => line.replace(BULLET, ''));
   }
-  const hasHeading = HEADING.test(lines[0]);
+  const hasHeading = HEADING.test(lines[0]) || HEADING_OPENING.test(lines[0]);
   const itemLines = hasHeading ? lines.slice(1) : lines;
   return lines.length >= MIN_PLAIN_LINE_COUNT && itemLines.every(isItemLine)
     ? itemLines

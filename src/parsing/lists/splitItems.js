@@ -25,7 +25,7 @@ import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
 // "two large cans of chopped tomatoes"; anything longer is a remark.
 const MAX_ITEM_TOKENS = 6;
 
-const ITEM_SEPARATORS = createWordSet(', and plus +');
+const ITEM_CONJUNCTIONS = createWordSet('and plus +');
 const matchCompoundItem = createPhraseMatcher([
   [
     true,
@@ -67,8 +67,17 @@ export function formatItem(itemText) {
 function trimItem(tokens) {
   return trimTokens(
     tokens,
-    token => PADDING_WORDS.has(token.word) || !isAlphanumeric(token),
+    (token, index) =>
+      // The "A" of "A4 paper" is no article.
+      (PADDING_WORDS.has(token.word) &&
+        !(isNumber(tokens[index + 1]) && tokens[index + 1].isAttached)) ||
+      !isAlphanumeric(token),
   );
+}
+
+/** A comma, or the slash of "milk / eggs" but not of "w/ cheese". */
+export function isListPunctuation({ word, isAttached }) {
+  return word === ',' || (word === '/' && !isAttached);
 }
 
 /** Splits `tokens` at commas and "and", without the padding around each part. */
@@ -76,7 +85,9 @@ export function splitParts(tokens) {
   return splitTokens(
     tokens,
     (token, index) =>
-      ITEM_SEPARATORS.has(token.word) && !matchCompoundItem(tokens, index - 1),
+      isListPunctuation(token) ||
+      (ITEM_CONJUNCTIONS.has(token.word) &&
+        !matchCompoundItem(tokens, index - 1)),
   )
     .map(trimItem)
     .filter(part => part.length > 0);
@@ -104,10 +115,16 @@ function isThing(part) {
   const lastWord = getWord(part, part.length - 1);
   // "the salmon one" describes the previous item.
   const isApposition = part.length > 1 && lastWord === '1';
+  // "get Ana a present"
+  const opensWithRecipient =
+    part[0]?.isCapitalized &&
+    ['a', 'an'].includes(getWord(part, 1)) &&
+    part.length > 2;
   return (
     part.length <= MAX_ITEM_TOKENS &&
     part.some(token => isContentWord(token) && !isNumber(token)) &&
     !isApposition &&
+    !opensWithRecipient &&
     // "get the car washed"
     !hasPastEnding(lastWord) &&
     !opensWithVerb(part) &&

@@ -1,10 +1,13 @@
 import { isPastVerb } from '../intent/pastTense';
+import { TASK_VERBS } from '../intent/taskWording';
 import {
   getPrecedingWords,
   getWord,
   includesAnyWord,
   isContentWord,
   isNumber,
+  splitTokens,
+  trimTokens,
 } from '../tokens/tokenQueries';
 import {
   FILLER_WORDS,
@@ -13,7 +16,7 @@ import {
   PREPOSITIONS,
 } from '../tokens/vocabulary';
 import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
-import { readThings, splitParts } from './splitItems';
+import { isListPunctuation, readThings, splitParts } from './splitItems';
 
 // Each reader takes the tokens of a sentence, with times masked, and returns one token array an item.
 
@@ -125,13 +128,36 @@ export function readVerbItems(tokens) {
   );
 }
 
+/** "row 5"; not "lemons x3". */
+function endsWithIdentifier(thing) {
+  return (
+    isNumber(thing[thing.length - 1]) &&
+    getWord(thing, thing.length - 2) !== 'x'
+  );
+}
+
+/** "for the weekend: wash the car, call Ana and pay the rent" */
+export function readTaskItems(tokens) {
+  const colonIndex = tokens.findIndex(token => token.word === ':');
+  const listTokens = tokens.slice(colonIndex + 1);
+  if (colonIndex === -1 || !TASK_VERBS.has(getWord(listTokens, 0))) {
+    return [];
+  }
+  return splitTokens(
+    listTokens,
+    ({ word }, index) =>
+      [',', 'and'].includes(word) &&
+      TASK_VERBS.has(getWord(listTokens, index + 1)),
+  ).map(task => trimTokens(task, isListPunctuation));
+}
+
 /** "milk, eggs, bread", "Costco: rice, beans, oil" */
 export function readBareItems(tokens) {
   const listTokens = tokens.slice(
     tokens.findIndex(token => token.word === ':') + 1,
   );
   if (
-    !listTokens.some(token => token.word === ',') ||
+    !listTokens.some(isListPunctuation) ||
     includesAnyWord(listTokens, NON_LIST_WORDS)
   ) {
     return [];
@@ -142,11 +168,10 @@ export function readBareItems(tokens) {
     (listTokens.length < tokens.length ||
       includesAnyWord(listTokens, STAPLE_NOUNS)) &&
     things.length === splitParts(listTokens).length &&
-    // "level 3, row 5, spot 12"
     things.every(
       thing =>
         thing.length <= MAX_BARE_ITEM_TOKENS &&
-        !isNumber(thing[thing.length - 1]) &&
+        !endsWithIdentifier(thing) &&
         !isPastVerb(thing, 0),
     );
   return isList ? things : [];

@@ -10,6 +10,9 @@ test.each([
   ['Shopping list, apples, oat milk.', ['Apples', 'Oat milk']],
   ['Pack socks and a hat. Also sunscreen.', ['Socks', 'Hat', 'Sunscreen']],
   ['milk, capers, foil', ['Milk', 'Capers', 'Foil']],
+  ['milk / eggs / bread', ['Milk', 'Eggs', 'Bread']],
+  ['lemons x6, milk x2, foil', ['Lemons x6', 'Milk x2', 'Foil']],
+  ['need ink and A4 paper', ['Ink', 'A4 paper']],
 ])('things after a shopping verb or a heading: %j', (text, expected) => {
   expect(parseText(text).listItems).toEqual(expected);
 });
@@ -27,6 +30,7 @@ test.each([
   'buy cat food, the salmon one, and get the big bag',
   'buy milk and call Ana',
   'buy a gift for Sam and Ella',
+  'get Lisa a present, maybe earrings',
 ])('one thing with remarks is no list: %j', text => {
   expect(parseText(text).listItems).toEqual([]);
 });
@@ -39,4 +43,11 @@ test.each([
   'acheter du lait, des oeufs, du pain',
 ])('an enumeration of something else is no list: %j', text => {
   expect(parseText(text).listItems).toEqual([]);
+});
+
+test('three tasks after a heading are a list', () => {
+  expect(
+    parseText('Chores: wash the car, buy salt and pepper, and call Ana')
+      .listItems,
+  ).toEqual(['Wash the car', 'Buy salt and pepper', 'Call Ana']);
 });

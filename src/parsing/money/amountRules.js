@@ -27,6 +27,7 @@ const NON_PAYMENT_SUFFIXES = createWordSet(
   'per each apiece / left remaining short cheaper discount coupon voucher',
 );
 const INVOICE_NOUNS = createWordSet('invoice bill');
+const OWN_ACCOUNT_NOUNS = createWordSet('savings checking isa ira');
 
 /** "under $30", "instead of $30", "it was $80 but I paid $60" */
 function isComparison({ tokens, amount, cue, previousWord, nextWord }) {
@@ -84,11 +85,21 @@ function isInvoice({ tokens, cue, topicTokens }) {
   );
 }
 
+/** "Transferred 900 to savings" leaves the user with as much as before. */
+function isOwnTransfer({ tokens, cue, topicTokens }) {
+  return (
+    tokens[cue.startIndex].word === 'transferred' &&
+    includesAnyWord(topicTokens, OWN_ACCOUNT_NOUNS)
+  );
+}
+
 /** Whether a `Candidate` is money that was paid or received. */
 export function isTransaction(candidate) {
   const { amount, cue } = candidate;
   const isRealized = cue
-    ? cue.kind !== CUE_KINDS.unrealized && !isInvoice(candidate)
+    ? cue.kind !== CUE_KINDS.unrealized &&
+      !isInvoice(candidate) &&
+      !isOwnTransfer(candidate)
     : hasLedgerShape(candidate);
   return (
     isRealized &&

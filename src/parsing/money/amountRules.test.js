@@ -20,3 +20,7 @@ test.each([
 ])('a price or an invoice is not a payment: %j', text => {
   expect(getSignedAmounts(text)).toEqual([]);
 });
+
+test("a transfer to the user's own account makes no entry", () => {
+  expect(getSignedAmounts('transferred 900 to savings')).toEqual([]);
+});

@@ -7,6 +7,9 @@ test.each([
   ['bought milk, eggs and bread, 14.20', ['Milk, eggs and bread']],
   ['log that I got 300 from my side gig', ['Side gig']],
   ['Noor paid me back $35', ['Noor paid me back']],
+  ['Priya paid the rest, 600', ['Priya paid the rest']],
+  ['got 850 euros from Klaus', ['From Klaus']],
+  ['Mike paid the plumber 200', ['Plumber']],
   ['bought an iPad for $300 yesterday', ['iPad']],
 ])('the label says what the money was for: %j', (text, expected) => {
   expect(parseText(text).money.map(entry => entry.label)).toEqual(expected);

@@ -1,4 +1,5 @@
 import { MAX_AMOUNT_MINOR, MIN_AMOUNT_MINOR } from '../../constants/limits';
+import { isInNarration } from '../intent/narration';
 import {
   getSourceText,
   getSpan,
@@ -9,6 +10,7 @@ import { isTransaction } from './amountRules';
 import { createLabel } from './createLabel';
 import { findCandidates } from './findCandidates';
 import { getSign } from './getSign';
+import { CUE_KINDS } from './moneyCues';
 import { hasCurrency, isLikelyCount, readAmount } from './readAmount';
 
 // More than anyone dictates in one note; it bounds the rows that a paste creates.
@@ -84,6 +86,15 @@ function isPlanned(candidate, times, now) {
   );
 }
 
+/** Outside a lecture, "dinner was 60" and "parking, 8" are the user's even with no "I". */
+function isNarrated({ tokens, cue }, narration) {
+  const hasPayer = cue !== undefined && cue.kind !== CUE_KINDS.report;
+  return (
+    (narration.isLecture || hasPayer) &&
+    isInNarration(narration, tokens[0].start)
+  );
+}
+
 /** Returns the last date said up to the end of the amount's clause, or else the first one after it. */
 function findEntryTime({ tokens, amount, labelRange }, times, now) {
   const clauseEnd =
@@ -113,14 +124,18 @@ function getRawAmount(text, { tokens, amount }) {
 
 /**
  * Finds the money paid or received in `tokens`, whose entities and `times` are masked.
+ * `narration` comes from `findNarration`.
  *
  * @returns {{entries: object[], outOfRangeAmounts: {raw: string}[], entryTimes: object[]}}
  *   `entryTimes` are those of `times` that date an entry.
  */
-export function findMoney(text, tokens, times, { now, currency }) {
+export function findMoney(text, tokens, times, { now, currency, narration }) {
   const transactions = findTransactions(tokens, currency)
     .slice(0, MAX_AMOUNT_COUNT)
-    .filter(candidate => !isPlanned(candidate, times, now));
+    .filter(
+      candidate =>
+        !isPlanned(candidate, times, now) && !isNarrated(candidate, narration),
+    );
   const validTransactions = transactions.filter(isInRange);
   const entryTimes = validTransactions.map(candidate =>
     findEntryTime(candidate, times, now),

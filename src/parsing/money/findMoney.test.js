@@ -24,6 +24,8 @@ test.each([
   ['taxi 20 today', '2027-01-13 10:00'],
   ['taxi 20 yesterday', '2027-01-12 09:00'],
   ['paid 20 for gas on Monday', '2027-01-11 09:00'],
+  ['paid 20 for gas at 9', '2027-01-13 09:00'],
+  ['paid 20 for gas at 11', '2027-01-12 23:00'],
 ])('an entry takes the spoken date: %j', (text, expected) => {
   expect(parseText(text).money.map(({ at }) => formatTime(at))).toEqual([
     expected,

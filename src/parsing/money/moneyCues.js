@@ -2,8 +2,6 @@ import {
   getPrecedingWords,
   getWord,
   includesAnyWord,
-  isContentWord,
-  isNumber,
 } from '../tokens/tokenQueries';
 import {
   DETERMINERS,
@@ -12,14 +10,10 @@ import {
   SUBJECT_PRONOUNS,
 } from '../tokens/vocabulary';
 import { createPhraseMatcher, createWordSet } from '../tokens/wordLists';
+import { isProperNoun } from '../entities/properNames';
 import { TASK_VERBS } from '../intent/taskWording';
-import { isCurrencyName } from './currencies';
-import {
-  EXPENSE_NOUNS,
-  isMoneyNoun,
-  LABEL_SEPARATORS,
-  PAYER_NOUNS,
-} from './moneyWords';
+import { isPaidToUser } from './isPaidToUser';
+import { EXPENSE_NOUNS, isMoneyNoun, LABEL_SEPARATORS } from './moneyWords';
 
 /** What a verb says about the amounts that follow it. */
 export const CUE_KINDS = {
@@ -99,15 +93,10 @@ const AUXILIARY_FILLERS = createWordSet(
   'i we you he she they it have been yet even ever really actually only also probably',
 );
 const CLAUSE_OPENERS = new Set([...FILLER_WORDS, '', ',', ':', MASKS.time]);
-const RECIPIENT_PRONOUNS = createWordSet('me us');
-const SENDING_VERBS = createWordSet(
-  'sent transferred venmoed zelled wired gave',
-);
-const REPAYMENT_WORDS = createWordSet('back invoice share half refund');
+const PAYMENT_APPS = createWordSet('venmo zelle paypal');
 const PUT_TARGETS = createWordSet(
   'gas petrol diesel fuel tank meter card visa amex deposit',
 );
-const CHARGE_VERBS = createWordSet('charged billed fined overcharged');
 
 /** "haven't paid", "will get paid", "if I spent" */
 function isIrrealis(tokens, index) {
@@ -118,56 +107,13 @@ function isIrrealis(tokens, index) {
   );
 }
 
-function isAdverb(word) {
-  return word.endsWith('ly') || word === 'just' || word === 'already';
-}
-
-/** "Dad sent me", "the client paid", "Tom paid back", "Mom sent 100" */
-function isPaidToUser(tokens, startIndex, endIndex) {
-  const verb = tokens[startIndex].word;
-  const objectWords = tokens
-    .slice(endIndex, endIndex + 5)
-    .map(token => token.word);
-  if (CHARGE_VERBS.has(verb)) {
-    return false;
-  }
-  if (
-    objectWords.some(
-      (word, index) =>
-        RECIPIENT_PRONOUNS.has(word) &&
-        (index === 0 || objectWords[index - 1] === 'to'),
-    )
-  ) {
-    return true;
-  }
-  const subject =
-    tokens[startIndex - (isAdverb(getWord(tokens, startIndex - 1)) ? 2 : 1)];
-  if (
-    !isContentWord(subject) ||
-    isNumber(subject) ||
-    isCurrencyName(subject.word)
-  ) {
-    return false;
-  }
-  if (PAYER_NOUNS.has(subject.word) || objectWords[0] === 'out') {
-    return true;
-  }
-  // The subject of "rent paid" is what was paid; any other subject is someone else.
-  const hasNoRecipient =
-    SENDING_VERBS.has(verb) &&
-    !/^[a-z]/.test(objectWords[0]) &&
-    !objectWords.includes('to');
-  return (
-    !isMoneyNoun(subject.word) &&
-    (hasNoRecipient ||
-      verb === 'repaid' ||
-      objectWords.some(word => REPAYMENT_WORDS.has(word)))
-  );
-}
-
 /** "Pay the sitter 60", "to send Ana 20"; not "Water bill 40" or "Paint, 32". */
 function isInstruction(tokens, index) {
   const { word } = tokens[index];
+  if (PAYMENT_APPS.has(word)) {
+    // "Venmo Ana 20"; not "Venmo from Ana, 20".
+    return index === 0 && isProperNoun(tokens[1]);
+  }
   if (!TASK_VERBS.has(word)) {
     return false;
   }

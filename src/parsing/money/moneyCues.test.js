@@ -42,3 +42,10 @@ test.each([
 ])('a payment that did not happen makes no entry: %j', text => {
   expect(getSignedAmounts(text)).toEqual([]);
 });
+
+test.each(['Venmo Jen 20 for the gift', 'Claim the hotel, 304 euros'])(
+  'the instruction %j makes no entry',
+  text => {
+    expect(getSignedAmounts(text)).toEqual([]);
+  },
+);

@@ -25,6 +25,7 @@ export const EXPENSE_NOUNS = createWordSet(`
   allowance money deposit venmo zelle paypal ink cake bread milk produce fruit meat
   amazon costco target walmart ikea aldi lidl tesco sainsbury's kroger safeway walgreens cvs depot
   starbucks mcdonald's mcdonalds chipotle doordash deliveroo netflix spotify hulu shell
+  visa mastercard amex
 `);
 
 export const INCOME_NOUNS = createWordSet(`

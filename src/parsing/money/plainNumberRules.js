@@ -1,5 +1,7 @@
+import { MINOR_UNITS_PER_MAJOR_UNIT } from '../../constants/limits';
 import {
   getWord,
+  hasPluralEnding,
   includesAnyWord,
   isContentWord,
 } from '../tokens/tokenQueries';
@@ -24,6 +26,8 @@ import { isLikelyCount } from './readAmount';
 
 // A label with no known noun must be shorter still.
 const MAX_UNKNOWN_LABEL_TOKENS = 3;
+// "Eggs, 12" is how many; more than two dozen of a thing is more often its price.
+const MAX_ITEM_COUNT = 24;
 const YEAR = /^(?:19[5-9]|20[0-3])\d$/;
 
 /** "3 hours", "12 muffins", "2 pounds of salmon"; not "paid 1200 rent" or "45 taxi". */
@@ -89,15 +93,18 @@ function isPronoun({ tokens, amount }) {
   );
 }
 
-/** An unknown label passes before a comma ("lightbulbs, 9") or beside other ledger lines. */
-function isShortLine({
-  tokens,
-  amount,
-  topicTokens,
-  labelRange,
-  previousWord,
-  isInLedger,
-}) {
+/** "eggs, 12" */
+function isItemCount({ amount, topicTokens }) {
+  return (
+    hasPluralEnding(getWord(topicTokens, topicTokens.length - 1)) &&
+    amount.amountMinor <= MAX_ITEM_COUNT * MINOR_UNITS_PER_MAJOR_UNIT
+  );
+}
+
+/** An unknown label passes before a comma ("doormat, 9") or beside other ledger lines. */
+function isShortLine(candidate) {
+  const { tokens, amount, topicTokens, labelRange, previousWord, isInLedger } =
+    candidate;
   if (amount.unit || topicTokens.length > MAX_UNKNOWN_LABEL_TOKENS) {
     return false;
   }
@@ -112,7 +119,11 @@ function isShortLine({
     tokens
       .slice(0, amount.startIndex - 1)
       .every(token => token.word === 'and' || topicTokens.includes(token));
-  return isWholeSentence && [',', '-'].includes(previousWord);
+  return (
+    isWholeSentence &&
+    [',', '-'].includes(previousWord) &&
+    !isItemCount(candidate)
+  );
 }
 
 /** "taxi, 45", "Pret 7.80", "12 for parking"; not "dinner for 6" or "bus 14". */

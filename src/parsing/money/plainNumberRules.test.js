@@ -5,7 +5,8 @@ test.each([
   ['haircut thirty', [-30]],
   ['12 for parking', [-12]],
   ['Pret 7.80', [-7.8]],
-  ['lightbulbs, 9', [-9]],
+  ['doormat, 9', [-9]],
+  ['lightbulbs, 35', [-35]],
 ])('a label and an amount make a ledger line: %j', (text, expected) => {
   expect(getSignedAmounts(text)).toEqual(expected);
 });
@@ -16,6 +17,7 @@ test.each([
   'bought 2 pounds of cod',
   'booked a table for 6',
   'lunch for 3',
+  'eggs, 12',
 ])('a count is not money: %j', text => {
   expect(getSignedAmounts(text)).toEqual([]);
 });

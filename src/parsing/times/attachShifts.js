@@ -1,7 +1,7 @@
 import { getPrecedingWords } from '../tokens/tokenQueries';
 import { REMINDER_WORDS } from '../tokens/vocabulary';
 import { createPhraseMatcher } from '../tokens/wordLists';
-import { negateDuration, readDuration } from './durations';
+import { readDuration, scaleDuration } from './durations';
 
 const matchDirection = createPhraseMatcher([
   [
@@ -23,7 +23,9 @@ function findShifts(tokens) {
       shifts.push({
         startIndex: index,
         endIndex: length.endIndex + direction.words.length,
-        duration: isEarlier ? negateDuration(length.duration) : length.duration,
+        duration: isEarlier
+          ? scaleDuration(length.duration, -1)
+          : length.duration,
         isLeadTime:
           isEarlier &&
           getPrecedingWords(tokens, index).some(word =>

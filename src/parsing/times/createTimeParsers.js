@@ -2,6 +2,7 @@ import { getWord, joinWords } from '../tokens/tokenQueries';
 import { BARE_HOUR_RULES } from './rules/bareHourRules';
 import { CLOCK_RULES } from './rules/clockRules';
 import { DATE_RULES } from './rules/dateRules';
+import { INTERVAL_RULES } from './rules/intervalRules';
 import { OFFSET_RULES } from './rules/offsetRules';
 import { PERIOD_RULES } from './rules/periodRules';
 import { RELATIVE_DAY_RULES } from './rules/relativeDayRules';
@@ -29,6 +30,7 @@ import { REPEAT_RULES } from './rules/repeatRules';
 // Of two matches with the same span, the earlier rule wins.
 const RULES = [
   ...REPEAT_RULES,
+  ...INTERVAL_RULES,
   ...PERIOD_RULES,
   ...RELATIVE_DAY_RULES,
   ...DATE_RULES,

@@ -89,6 +89,9 @@ export function readDuration(tokens, index) {
   return { duration, endIndex: second.endIndex };
 }
 
-export function negateDuration({ months, days, seconds }) {
-  return { months: -months, days: -days, seconds: -seconds };
+/** Multiplies each field of a date-fns `duration` by `factor`. */
+export function scaleDuration(duration, factor) {
+  return Object.fromEntries(
+    Object.entries(duration).map(([field, amount]) => [field, amount * factor]),
+  );
 }

@@ -8,9 +8,17 @@ import { createTimeParsers } from './createTimeParsers';
 import { createTokenText } from './createTokenText';
 import { joinFragments, removeOverlaps } from './refiners/joinFragments';
 import { shareFields } from './refiners/shareFields';
+import { tagEveningEvents } from './refiners/tagEveningEvents';
 import { tagIgnoredPhrases, tagPastTense } from './refiners/tagPhrases';
 import { attachShifts } from './attachShifts';
-import { findTag, getStated, hasTag, TAGS, WEEK_OFFSETS } from './timeFields';
+import {
+  findTag,
+  getInterval,
+  getStated,
+  hasTag,
+  TAGS,
+  WEEK_OFFSETS,
+} from './timeFields';
 
 /**
  * What one stretch of time wording states; a field that it leaves open is undefined.
@@ -28,9 +36,11 @@ import { findTag, getStated, hasTag, TAGS, WEEK_OFFSETS } from './timeFields';
  * @property {boolean} isHourExact
  * @property {string} [dayPart]
  * @property {string} [frequency]
+ * @property {object} [interval] The date-fns duration of "every other week".
  * @property {number} [timestamp] The exact moment of "in ten minutes".
  * @property {object} [shift] The date-fns duration of "two days before".
  * @property {boolean} isPast
+ * @property {boolean} isPastTense
  * @property {boolean} isOffset
  * @property {boolean} isIgnored
  */
@@ -40,6 +50,7 @@ const REFINERS = [
   joinFragments,
   tagPastTense,
   tagIgnoredPhrases,
+  tagEveningEvents,
   shareFields,
 ];
 
@@ -77,10 +88,12 @@ function createPhrase(result, tokenText) {
     isHourExact: result.start.isCertain('meridiem'),
     dayPart: findTag(result, DAY_PARTS),
     frequency: findTag(result, REPEAT_FREQUENCIES),
+    interval: getInterval(result),
     timestamp: result.start.isCertain('timezoneOffset')
       ? result.date().getTime()
       : undefined,
     isPast: hasTag(result, TAGS.past),
+    isPastTense: hasTag(result, TAGS.pastTense),
     isOffset: hasTag(result, TAGS.offset),
     isIgnored: hasTag(result, TAGS.ignored),
   };

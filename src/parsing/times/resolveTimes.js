@@ -1,9 +1,14 @@
+import { add } from 'date-fns/add';
 import { isSameDay } from 'date-fns/isSameDay';
 import { createRepeatRule } from '../../utils/repeatRule';
+import { scaleDuration } from './durations';
 import { resolveTimePhrase } from './resolveTimePhrase';
 
-function createRepeat({ frequency, day, shift, hour }, at) {
-  if (!frequency) {
+// Three months of "every other Tuesday", in few enough rows to read on the note.
+const SERIES_LENGTH = 6;
+
+function createRepeat({ frequency, interval, day, shift, hour }, at) {
+  if (!frequency || interval) {
     return null;
   }
   const rule = createRepeatRule(frequency, at);
@@ -13,8 +18,17 @@ function createRepeat({ frequency, day, shift, hour }, at) {
 }
 
 /** In the past tense these are a duration and a habit: "ran it in 25 minutes", "swam every day". */
-function isNarration({ isPast, isOffset, frequency }) {
-  return isPast && (isOffset || frequency !== undefined);
+function namesNoMoment({ isPast, isOffset, frequency, interval }) {
+  return isPast && Boolean(isOffset || frequency || interval);
+}
+
+/** Each is counted from `firstAt`, so that a series on the 31st does not drift after February. */
+function listOccurrences({ interval }, firstAt) {
+  return interval
+    ? Array.from({ length: SERIES_LENGTH }, (_value, index) =>
+        add(firstAt, scaleDuration(interval, index)).getTime(),
+      )
+    : [firstAt];
 }
 
 function createTime(phrase, resolvedAt, now) {
@@ -27,6 +41,7 @@ function createTime(phrase, resolvedAt, now) {
     at,
     repeat: createRepeat(phrase, at),
     isToday,
+    isPastTense: phrase.isPastTense,
     hasClockTime: phrase.hour !== undefined,
     hasDayPart: phrase.dayPart !== undefined,
   };
@@ -34,13 +49,17 @@ function createTime(phrase, resolvedAt, now) {
 
 /**
  * Resolves the `TimePhrase`s that name a moment to
- * `{start, end, at, repeat, isToday, hasClockTime, hasDayPart}`.
+ * `{start, end, at, repeat, isToday, isPastTense, hasClockTime, hasDayPart}`.
  */
 export function resolveTimes(phrases, options) {
   return phrases
-    .filter(phrase => !phrase.isIgnored && !isNarration(phrase))
+    .filter(phrase => !phrase.isIgnored && !namesNoMoment(phrase))
     .flatMap(phrase => {
-      const at = resolveTimePhrase(phrase, options);
-      return at === undefined ? [] : [createTime(phrase, at, options.now)];
+      const firstAt = resolveTimePhrase(phrase, options);
+      return firstAt === undefined
+        ? []
+        : listOccurrences(phrase, firstAt).map(at =>
+            createTime(phrase, at, options.now),
+          );
     });
 }

@@ -8,7 +8,10 @@ import { DAY_PARTS } from './calendarWords';
 export const TAGS = {
   /** Wording that is a time only beside another one: "sat", "night". */
   weak: 'weak',
+  /** Means its latest occurrence, not its next: "last week", "met Ana on Monday". */
   past: 'past',
+  /** Dates something that a past-tense verb reports. */
+  pastTense: 'pastTense',
   /** Counted from the moment of capture: "in ten minutes". */
   offset: 'offset',
   /** Time wording that sets no reminder: the end of a range, a time that was replaced. */
@@ -35,6 +38,21 @@ export const ALL_FIELDS = [
   DAY_PART_FIELDS,
   REPEAT_FIELDS,
 ];
+
+const INTERVAL_TAG_PREFIX = 'interval:';
+
+/** Returns the tag that holds the date-fns `duration` of "every three days". */
+export function createIntervalTag(duration) {
+  return INTERVAL_TAG_PREFIX + JSON.stringify(duration);
+}
+
+/** Returns the duration in the interval tag of the chrono `result`, if it has one. */
+export function getInterval(result) {
+  const tag = [...result.start.tags()].find(other =>
+    other.startsWith(INTERVAL_TAG_PREFIX),
+  );
+  return tag && JSON.parse(tag.slice(INTERVAL_TAG_PREFIX.length));
+}
 
 /** Returns the chrono components of the local day of `date`. */
 export function getDayComponents(date) {

@@ -96,9 +96,9 @@ export function splitSentences(tokens) {
   return splitTokens(tokens, token => token.word === '.');
 }
 
-/** Removes the tokens that satisfy `shouldTrim` from both ends. */
+/** Removes the tokens that satisfy `shouldTrim(token, index)` from both ends. */
 export function trimTokens(tokens, shouldTrim) {
-  const keepFlags = tokens.map(token => !shouldTrim(token));
+  const keepFlags = tokens.map((token, index) => !shouldTrim(token, index));
   return tokens.slice(keepFlags.indexOf(true), keepFlags.lastIndexOf(true) + 1);
 }
 

@@ -6,6 +6,7 @@ export const MASKS = {
   phone: '<phone>',
   address: '<address>',
   time: '<time>',
+  narration: '<narration>',
 };
 
 export const MASK_WORDS = new Set(Object.values(MASKS));

@@ -1,5 +1,8 @@
 import { isInPastTense } from '../../intent/pastTense';
-import { isMovePreposition } from '../../intent/rescheduleWording';
+import {
+  CORRECTION_WORDS,
+  isMovePreposition,
+} from '../../intent/rescheduleWording';
 import { getPrecedingWords } from '../../tokens/tokenQueries';
 import { createWordSet } from '../../tokens/wordLists';
 import {
@@ -13,9 +16,6 @@ import {
   TAGS,
 } from '../timeFields';
 
-const CORRECTION_WORDS = createWordSet(
-  'no wait sorry actually mean scratch make',
-);
 const CORRECTION_PADDING = createWordSet(', . - at on i it that oh');
 const RANGE_CONNECTORS = createWordSet('to - until through or');
 
@@ -23,7 +23,7 @@ const RANGE_CONNECTORS = createWordSet('to - until through or');
 export function tagPastTense(phrases, { tokens, getStartIndex, getEndIndex }) {
   return phrases.map(phrase =>
     isInPastTense(tokens, getStartIndex(phrase), getEndIndex(phrase))
-      ? phrase.addTag(TAGS.past)
+      ? phrase.addTags([TAGS.past, TAGS.pastTense])
       : phrase,
   );
 }

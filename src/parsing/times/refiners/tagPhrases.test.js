@@ -20,6 +20,7 @@ test.each([
 
 test.each([
   ['vet at 3, no wait, at 4', '2027-01-13 16:00'],
+  ['vet tomorrow at 8, no wait, 8.30', '2027-01-14 08:30'],
   ['vet on Thursday, sorry, Friday at 2', '2027-01-15 14:00'],
   ['vet tomorrow at 3, make that 4', '2027-01-14 16:00'],
 ])('only the correction counts: %j', (text, expected) => {

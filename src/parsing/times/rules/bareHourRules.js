@@ -1,5 +1,8 @@
 import { isInPastTense } from '../../intent/pastTense';
-import { isMovePreposition } from '../../intent/rescheduleWording';
+import {
+  CORRECTION_WORDS,
+  isMovePreposition,
+} from '../../intent/rescheduleWording';
 import {
   getPrecedingWords,
   getWord,
@@ -55,13 +58,23 @@ function followsAt({ tokens, startIndex, previousWord }) {
   );
 }
 
-/** "by 5", "moved to 4", "at 3, make that 4" */
+/** "at 3, make that 4", "at 8, no wait, 8.30" */
+function correctsEarlierHour(context) {
+  const words = getPrecedingWords(context.tokens, context.startIndex);
+  return (
+    words.slice(0, 2).some(word => CORRECTION_WORDS.has(word)) &&
+    words.some(
+      (word, index) => /^\d/.test(word) && words[index + 1] === 'at',
+    ) &&
+    !precedesNoun(context)
+  );
+}
+
+/** "by 5", "moved to 4" */
 function followsLoosePreposition(context) {
   const { tokens, startIndex, previousWord } = context;
   const hasPreposition =
     LOOSE_PREPOSITIONS.has(previousWord) ||
-    (getWord(tokens, startIndex - 2) === 'make' &&
-      getPrecedingWords(tokens, startIndex).includes('at')) ||
     isMovePreposition(tokens, startIndex - 1);
   // "8 by 10" is a size.
   const isDimension =
@@ -150,6 +163,7 @@ function isOtherNumber(context, clockText) {
 
 const HOUR_CONTEXTS = [
   followsAt,
+  correctsEarlierHour,
   followsLoosePreposition,
   followsAlarmWording,
   precedesDayPart,

@@ -1,7 +1,7 @@
 import { add } from 'date-fns/add';
 import { getPrecedingWords, getWord } from '../../tokens/tokenQueries';
 import { createPhraseMatcher, createWordSet } from '../../tokens/wordLists';
-import { negateDuration, readDuration } from '../durations';
+import { readDuration, scaleDuration } from '../durations';
 import { getDayComponents, TAGS } from '../timeFields';
 import { createExactClock } from './clockFormat';
 
@@ -58,7 +58,7 @@ function readOffset(_groups, { tokens, startIndex, now }) {
   const endIndex = length.endIndex + (suffix?.words.length ?? 0);
   if (suffix?.value === 'past') {
     return {
-      ...getOffsetComponents(now, negateDuration(length.duration)),
+      ...getOffsetComponents(now, scaleDuration(length.duration, -1)),
       endIndex,
       tags: [TAGS.past],
     };

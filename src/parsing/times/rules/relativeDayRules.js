@@ -74,11 +74,19 @@ function readDayPart(
   });
 }
 
+/** "First thing" adds nothing to the day beside it, but is part of its wording. */
+function readFirstThing() {
+  return { tags: [TAGS.weak] };
+}
+
 /** "Friday", "next Tuesday", "on Sat"; not "less sun". */
 function readWeekday([modifier, name], context) {
   const { tokens, startIndex, previousWord } = context;
   const weekday = WEEKDAYS.get(name);
-  if (isPartOfName(context)) {
+  // "Ana is coming Friday"; the rule then matches the weekday alone.
+  const opensWithVerb =
+    getWord(tokens, startIndex) === 'coming' && previousWord !== 'the';
+  if (isPartOfName(context) || opensWithVerb) {
     return null;
   }
   if (modifier === 'next') {
@@ -108,6 +116,7 @@ export const RELATIVE_DAY_RULES = [
       "(?:(?:the )?day (after|before) )?(today|tonight|tomorrow|yesterday)(?:'s)?",
     read: readNamedDay,
   },
+  { pattern: '1th thing', read: readFirstThing },
   { pattern: `(this|last) ${DAY_PART}(?:'s)?`, read: readPartOfNamedDay },
   {
     pattern: `(in the |during the |at |in |by )?(?:early |late )?${DAY_PART}`,

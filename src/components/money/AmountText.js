@@ -1,28 +1,39 @@
 import { useFormatter } from '../../hooks/useFormatter';
+import { getMaxFontScale, typography } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 
-/** The length of "+$100,000.00". A longer total does not fit a small phone at its usual size. */
-const MAX_FULL_SIZE_LENGTH = 12;
+/** The width of a card's content on a 320-point phone. */
+export const CARD_CONTENT_WIDTH_POINTS = 254;
+/** What remains of it beside a badge and an icon. */
+const ROW_CONTENT_WIDTH_POINTS = 178;
+/** A generous average for the characters of an amount, as a share of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.62;
 
 /**
- * A signed amount on one line, in the success color when it is positive.
- * A long amount takes `compactVariant`, and any amount shrinks to fit.
+ * A signed amount, in the success color when it is positive. It is never truncated: a
+ * long one takes a smaller font to fit `maxWidth`. `adjustsFontSizeToFit` is not used,
+ * because with a line height it can draw text at 4 points on iOS.
  */
 export function AmountText({
   signedAmountMinor,
   currency,
   variant,
-  compactVariant,
+  maxWidth = ROW_CONTENT_WIDTH_POINTS,
   ...textProps
 }) {
   const text = useFormatter().formatSignedMoney(signedAmountMinor, currency);
-  const isCompact = compactVariant && text.length > MAX_FULL_SIZE_LENGTH;
+  const { fontSize } = typography[variant];
+  const fittingScale =
+    maxWidth / (text.length * CHARACTER_WIDTH_RATIO * fontSize);
   return (
     <AppText
-      variant={isCompact ? compactVariant : variant}
+      variant={variant}
       color={signedAmountMinor > 0 ? 'success' : 'textPrimary'}
-      numberOfLines={1}
-      adjustsFontSizeToFit
+      fontSize={fontSize * Math.min(fittingScale, 1)}
+      maxFontSizeMultiplier={Math.max(
+        1,
+        Math.min(fittingScale, getMaxFontScale(variant)),
+      )}
       {...textProps}
     >
       {text}

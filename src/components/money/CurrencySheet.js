@@ -11,12 +11,15 @@ import { SearchField } from '../common/SearchField';
 import { Sheet } from '../common/Sheet';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
+const CURRENCIES_BY_NAME = Object.keys(CURRENCY_NAMES).sort((first, second) =>
+  CURRENCY_NAMES[first] < CURRENCY_NAMES[second] ? -1 : 1,
+);
 
 function listCurrencies(leadingCodes, query) {
   const codes = new Set([
     ...leadingCodes,
     ...COMMON_CURRENCIES,
-    ...Object.keys(CURRENCY_NAMES),
+    ...CURRENCIES_BY_NAME,
   ]);
   const searchText = query.trim().toLowerCase();
   return [...codes].filter(code =>
@@ -68,6 +71,7 @@ function CurrencyList({ value, onSelect }) {
             message="Try its three-letter code, such as EUR."
           />
         }
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         style={styles.list}
       />

@@ -3,47 +3,60 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { IconLabel } from '../common/IconLabel';
-import { AmountText } from './AmountText';
+import { AmountText, CARD_CONTENT_WIDTH_POINTS } from './AmountText';
 
-/** The two cells below a running total. `total` is a `CurrencyTotal`. */
+/** The two cells below a running total, stacked when either needs over half the width. `total` is a `CurrencyTotal`. */
 export function IncomeAndExpense({ total }) {
   const styles = useStyles(buildStyles);
   const { incomeMinor, expenseMinor, currency } = total;
   return (
-    <View style={styles.row}>
-      <View style={styles.cell}>
-        <IconLabel icon={ArrowDownLeft} label="Income" />
-        <AmountText
-          variant="headline"
-          compactVariant="footnote"
-          weight="bold"
-          signedAmountMinor={incomeMinor}
-          currency={currency}
-        />
-      </View>
-      <View style={styles.divider} />
-      <View style={styles.cell}>
-        <IconLabel icon={ArrowUpRight} label="Expense" />
-        <AmountText
-          variant="headline"
-          compactVariant="footnote"
-          weight="bold"
-          signedAmountMinor={-expenseMinor}
-          currency={currency}
-        />
-      </View>
+    <View style={styles.cells}>
+      <AmountCell
+        icon={ArrowDownLeft}
+        label="Income"
+        signedAmountMinor={incomeMinor}
+        currency={currency}
+      />
+      <AmountCell
+        icon={ArrowUpRight}
+        label="Expense"
+        signedAmountMinor={-expenseMinor}
+        currency={currency}
+      />
+    </View>
+  );
+}
+
+function AmountCell({ icon, label, ...amountProps }) {
+  const styles = useStyles(buildStyles);
+  return (
+    <View style={styles.cell}>
+      <IconLabel icon={icon} label={label} />
+      <AmountText
+        variant="headline"
+        maxWidth={CARD_CONTENT_WIDTH_POINTS}
+        {...amountProps}
+      />
     </View>
   );
 }
 
 const buildStyles = ({ colors }) => ({
-  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border },
+  // The background shows through the gaps as dividers, in a row and in a column.
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 1,
+    paddingTop: 1,
+    backgroundColor: colors.border,
+  },
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '49%',
     gap: 1,
     paddingLeft: 16,
-    paddingRight: 6,
+    paddingRight: 8,
     paddingVertical: 12,
+    backgroundColor: colors.surface,
   },
-  divider: { width: 1, backgroundColor: colors.border },
 });

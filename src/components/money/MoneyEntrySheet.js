@@ -2,7 +2,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useNow } from '../../context/NowContext';
 import { LABEL_RULE, SIGN_NAMES } from '../../services/money/validateEntry';
@@ -26,7 +26,13 @@ const SIGN_OPTIONS = [
 /** Edits or deletes `entry`, or adds an amount to the note `noteId`. With neither, it adds a note to Expenses. */
 export function MoneyEntrySheet({ noteId, entry, onClose }) {
   const now = useNow();
-  const form = useMoneyEntryForm({ noteId, entry, onSaved: onClose });
+  const scrollRef = useRef(null);
+  const form = useMoneyEntryForm({
+    noteId,
+    entry,
+    onSaved: onClose,
+    onInvalidAmount: () => scrollRef.current.scrollTo({ y: 0 }),
+  });
   const { values, updateValues, saving } = form;
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
@@ -41,6 +47,7 @@ export function MoneyEntrySheet({ noteId, entry, onClose }) {
       <FormSheet
         title={entry ? 'Edit' : 'Add'}
         accent="amount"
+        scrollRef={scrollRef}
         hasChanges={form.hasChanges}
         onClose={onClose}
         headerAction={

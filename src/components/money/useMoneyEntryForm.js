@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
+import { shallow } from 'zustand/vanilla/shallow';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -39,7 +39,7 @@ function saveEntry(money, { entry, noteId }, values) {
 }
 
 /** The values, errors and submission of `MoneyEntrySheet`. */
-export function useMoneyEntryForm({ noteId, entry, onSaved }) {
+export function useMoneyEntryForm({ noteId, entry, onSaved, onInvalidAmount }) {
   const services = useServices();
   const formatter = useFormatter();
   const [initialValues] = useState(() =>
@@ -60,7 +60,9 @@ export function useMoneyEntryForm({ noteId, entry, onSaved }) {
         formatter,
       );
       setAmountError(errorMessage);
-      if (!errorMessage && !labelError) {
+      if (errorMessage) {
+        onInvalidAmount();
+      } else if (!labelError) {
         await saveEntry(
           services.money,
           { entry, noteId },

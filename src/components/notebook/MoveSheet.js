@@ -7,7 +7,14 @@ import { Sheet } from '../common/Sheet';
 import { MoveTarget } from './MoveTarget';
 import { NewNotebookButton } from './NewNotebookButton';
 import { NotebookSheet } from './NotebookSheet';
+import { useGridColumns } from './useGridColumns';
 import { useNotebooksQuery } from './useNotebookQueries';
+
+const GRID_OPTIONS = {
+  maxColumnCount: 4,
+  nameVariant: 'caption',
+  cellPadding: 6,
+};
 
 /**
  * Moves `note` to the notebook that the user taps or creates, then closes.
@@ -17,6 +24,7 @@ import { useNotebooksQuery } from './useNotebookQueries';
 export function MoveSheet({ note, onClose }) {
   const { notes, haptics } = useServices();
   const query = useNotebooksQuery();
+  const { onLayout, cellStyle } = useGridColumns(GRID_OPTIONS);
   const [isCreating, setIsCreating] = useState(false);
   const move = useAction(async notebook => {
     await notes.moveNote(note.id, notebook.id);
@@ -37,13 +45,14 @@ export function MoveSheet({ note, onClose }) {
         headerAction={<NewNotebookButton onPress={() => setIsCreating(true)} />}
       >
         {query.data ? (
-          <View role="radiogroup" style={styles.grid}>
+          <View role="radiogroup" onLayout={onLayout} style={styles.grid}>
             {query.data.map(notebook => (
               <MoveTarget
                 key={notebook.id}
                 notebook={notebook}
                 isSelected={notebook.id === note.notebook.id}
                 onPress={() => move.run(notebook)}
+                style={cellStyle}
               />
             ))}
           </View>

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -9,20 +8,15 @@ import { Touchable } from '../common/Touchable';
 import { NotebookBadge } from './NotebookBadge';
 
 /** One notebook in the Move sheet's grid. */
-export function MoveTarget({ notebook, isSelected, onPress }) {
+export function MoveTarget({ notebook, isSelected, onPress, style }) {
   const styles = useStyles(buildStyles);
-  const isLargeText = useIsLargeText();
   return (
     <Touchable
       role="radio"
       accessibilityLabel={notebook.name}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[
-        styles.cell,
-        isLargeText && styles.wideCell,
-        isSelected && styles.selectedCell,
-      ]}
+      style={[styles.cell, isSelected && styles.selectedCell, style]}
     >
       <NotebookBadge notebook={notebook} />
       <AppText
@@ -44,7 +38,6 @@ export function MoveTarget({ notebook, isSelected, onPress }) {
 
 const buildStyles = ({ colors }) => ({
   cell: {
-    width: '25%',
     minHeight: 78,
     alignItems: 'center',
     gap: 6,
@@ -54,7 +47,6 @@ const buildStyles = ({ colors }) => ({
     borderColor: colors.surface,
     borderRadius: radii.control,
   },
-  wideCell: { width: '50%' },
   selectedCell: { borderColor: colors.accent },
   checkMark: {
     position: 'absolute',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_NOTEBOOK_NAME_LENGTH } from '../../constants/limits';
 import {
@@ -28,6 +28,7 @@ export function NotebookSheet({ notebook, onCreated, onClose }) {
   const [name, setName] = useState(initialValues.name);
   const [hue, setHue] = useState(initialValues.hue);
   const [icon, setIcon] = useState(initialValues.icon);
+  const scrollRef = useRef(null);
 
   const saving = useAction(
     async () => {
@@ -42,6 +43,13 @@ export function NotebookSheet({ notebook, onCreated, onClose }) {
     { isInline: true },
   );
 
+  // With the keyboard open, reaching the icons scrolls the name and its error out of view.
+  useEffect(() => {
+    if (saving.errorMessage) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [saving.errorMessage]);
+
   function changeName(text) {
     setName(text);
     saving.clearError();
@@ -51,6 +59,7 @@ export function NotebookSheet({ notebook, onCreated, onClose }) {
     <FormSheet
       title={notebook ? 'Edit' : 'New'}
       accent="notebook"
+      scrollRef={scrollRef}
       hasChanges={name !== initialValues.name}
       onClose={onClose}
       footer={

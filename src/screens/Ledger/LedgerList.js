@@ -1,6 +1,7 @@
 import { startOfWeek } from 'date-fns/startOfWeek';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { BADGE_ROW_TEXT_INSET } from '../../components/common/BadgeRow';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadingState } from '../../components/common/LoadingState';
 import { formatTotals } from '../../components/money/formatTotals';
@@ -43,7 +44,7 @@ export function LedgerList({ onAdd, onEdit }) {
       renderRow={entry => (
         <LedgerRow entry={entry} onEdit={() => onEdit(entry)} />
       )}
-      dividerInset={64}
+      dividerInset={BADGE_ROW_TEXT_INSET}
       header={
         <>
           <LedgerTotals {...totalsQuery.data} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { BADGE_ROW_TEXT_INSET } from '../../components/common/BadgeRow';
 import { IconButton } from '../../components/common/IconButton';
 import { Touchable } from '../../components/common/Touchable';
 import { AmountText } from '../../components/money/AmountText';
@@ -31,15 +32,17 @@ export function LedgerRow({ entry, onEdit }) {
       >
         <NotebookBadge notebook={notebook} />
         <View style={styles.text}>
-          <AppText variant="label" numberOfLines={2}>
-            {label}
-          </AppText>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+          <AppText variant="label">{label}</AppText>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={isLargeText ? 2 : 1}
+          >
             {`${day} · ${notebook.name}`}
           </AppText>
         </View>
       </Touchable>
-      <View style={styles.controls}>
+      <View style={[styles.controls, isLargeText && styles.fullWidthControls]}>
         <Touchable
           accessibilityLabel={`Edit amount, ${formatSignedMoney(signedAmountMinor, currency)}`}
           onPress={onEdit}
@@ -66,20 +69,31 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingLeft: 14,
   },
   summary: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexBasis: 150,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     minHeight: 58,
     paddingVertical: 8,
+    paddingLeft: 14,
     paddingRight: 4,
   },
-  fullWidthSummary: { flexBasis: '100%' },
+  fullWidthSummary: {
+    flexBasis: '100%',
+    alignItems: 'flex-start',
+    paddingTop: 12,
+    paddingBottom: 0,
+  },
   text: { flex: 1 },
   controls: { flexShrink: 1, flexDirection: 'row' },
+  fullWidthControls: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingLeft: BADGE_ROW_TEXT_INSET,
+    paddingBottom: 8,
+  },
   amount: { flexShrink: 1, justifyContent: 'center', minWidth: MIN_TOUCH_SIZE },
 });

@@ -11,6 +11,9 @@ import { EXPENSES_NOTEBOOK_ID } from '../../constants/notebooks';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { LedgerList } from './LedgerList';
 
+/** A larger title does not fit between the buttons on a small phone. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 export function LedgerScreen({ navigation }) {
   const [isAdding, setIsAdding] = useState(false);
   const [editedEntry, setEditedEntry] = useState(null);
@@ -43,7 +46,7 @@ export function LedgerScreen({ navigation }) {
           align="center"
           role="heading"
           numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >
           Expenses

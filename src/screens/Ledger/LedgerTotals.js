@@ -2,7 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { SectionLabel } from '../../components/common/SectionLabel';
-import { AmountText } from '../../components/money/AmountText';
+import {
+  AmountText,
+  CARD_CONTENT_WIDTH_POINTS,
+} from '../../components/money/AmountText';
 import { IncomeAndExpense } from '../../components/money/IncomeAndExpense';
 import { getCurrencyName } from '../../constants/currencies';
 import { SCREEN_MARGIN } from '../../theme/layout';
@@ -18,7 +21,7 @@ export function LedgerTotals({ runningTotal, otherTotals }) {
           </AppText>
           <AmountText
             variant="display"
-            compactVariant="title1"
+            maxWidth={CARD_CONTENT_WIDTH_POINTS}
             color="textPrimary"
             signedAmountMinor={runningTotal.totalMinor}
             currency={runningTotal.currency}

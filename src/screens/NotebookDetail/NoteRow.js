@@ -40,7 +40,7 @@ export function NoteRow({ note }) {
         )}
         <NoteLabels note={note} />
       </View>
-      <View style={styles.details}>
+      <View style={isLargeText ? styles.detailsRow : styles.details}>
         <AppText variant="footnote" weight="medium" color="textSecondary">
           {formatDate(note.lastCapturedAt, now)}
         </AppText>
@@ -76,9 +76,10 @@ function NoteLabels({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', columnGap: 12, rowGap: 4, padding: 16 },
-  stackedRow: { flexDirection: 'column' },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch' },
   photo: { width: 48, height: 48, borderRadius: radii.badge },
   text: { gap: 5 },
   fill: { flex: 1 },
   details: { alignItems: 'flex-end', gap: 7, paddingTop: 1 },
+  detailsRow: { flexDirection: 'row', alignItems: 'center', gap: 16 },
 });

@@ -68,7 +68,7 @@ test('a confirmed Delete returns to Notebooks, with the notes in Inbox', async (
   await openCampingNotebook();
   await pressControl('Notebook options');
   await pressControl('Delete');
-  await screen.findByText('Its 1 note will move to Inbox.');
+  await screen.findByText('Its note will move to Inbox.');
 
   await pressControl('Delete notebook');
 

@@ -8,7 +8,17 @@ import { IconButton } from '../../components/common/IconButton';
 import { MenuSheet } from '../../components/common/MenuSheet';
 import { NotebookSheet } from '../../components/notebook/NotebookSheet';
 import { useServices } from '../../context/ServicesContext';
-import { formatCount } from '../../utils/text';
+
+function describeDeletion(noteCount) {
+  switch (noteCount) {
+    case 0:
+      return 'There are no notes in it.';
+    case 1:
+      return 'Its note will move to Inbox.';
+    default:
+      return `Its ${noteCount} notes will move to Inbox.`;
+  }
+}
 
 /** Rename and Delete, for a notebook that the user created. */
 export function NotebookMenu({ notebook }) {
@@ -55,11 +65,7 @@ export function NotebookMenu({ notebook }) {
       {overlay === 'delete' && (
         <DeleteDialog
           title={`Delete “${notebook.name}”?`}
-          message={
-            notebook.noteCount > 0
-              ? `Its ${formatCount(notebook.noteCount, 'note')} will move to Inbox.`
-              : 'There are no notes in it.'
-          }
+          message={describeDeletion(notebook.noteCount)}
           confirmLabel="Delete notebook"
           onConfirm={deleteNotebook}
           onClose={closeOverlay}

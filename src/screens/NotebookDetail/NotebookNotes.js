@@ -20,7 +20,7 @@ function getWording(notebook, isWithoutAmount) {
     : {
         overline: formatCount(notebook.noteCount, 'note'),
         title: 'No notes here yet',
-        message: `Notes filed to ${notebook.name} appear here. To add one yourself, open it and tap Move.`,
+        message: `Notes filed to ${notebook.name} appear here. You can also open any note and tap Move.`,
       };
 }
 

@@ -17,15 +17,14 @@ export function ExpensesCard({ runningTotal, otherTotals, onPress }) {
   const styles = useStyles(buildStyles);
   const formatter = useFormatter();
   const { totalMinor, incomeMinor, expenseMinor, currency } = runningTotal;
-  const otherTotalsText =
-    otherTotals.length > 0 &&
-    `Other currencies: ${formatTotals(otherTotals, formatter)}`;
+  const hasOtherTotals = otherTotals.length > 0;
   const labelParts = [
     'Expenses',
     `running total ${formatter.formatSignedMoney(totalMinor, currency)}`,
     `income ${formatter.formatMoney(incomeMinor, currency)}`,
     `expense ${formatter.formatMoney(expenseMinor, currency)}`,
-    otherTotalsText,
+    hasOtherTotals &&
+      `other currencies ${formatTotals(otherTotals, formatter)}`,
   ];
 
   return (
@@ -53,11 +52,23 @@ export function ExpensesCard({ runningTotal, otherTotals, onPress }) {
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       </View>
       <IncomeAndExpense total={runningTotal} />
-      {otherTotalsText && (
+      {hasOtherTotals && (
         <View style={styles.otherTotals}>
-          <AppText variant="caption" color="textSecondary">
-            {otherTotalsText}
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            style={styles.otherTotalsLabel}
+          >
+            Other currencies
           </AppText>
+          {otherTotals.map(total => (
+            <AmountText
+              key={total.currency}
+              variant="caption"
+              signedAmountMinor={total.totalMinor}
+              currency={total.currency}
+            />
+          ))}
         </View>
       )}
     </Touchable>
@@ -84,9 +95,13 @@ const buildStyles = theme => ({
     marginRight: 4,
   },
   otherTotals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 12,
     paddingHorizontal: 16,
     paddingVertical: 10,
     borderTopWidth: 1,
     borderColor: theme.colors.border,
   },
+  otherTotalsLabel: { flexGrow: 1 },
 });

@@ -1,12 +1,14 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useGridColumns } from '../../components/notebook/useGridColumns';
 import { EXPENSES_NOTEBOOK_ID } from '../../constants/notebooks';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { NotebookTile } from './NotebookTile';
 
 const TILE_GAP = 8;
-/** In a narrower grid, three columns would break the longest built-in name. */
-const MIN_THREE_COLUMN_WIDTH = 330;
+const GRID_OPTIONS = {
+  maxColumnCount: 3,
+  nameVariant: 'label',
+  cellPadding: 24,
+};
 
 /** Notebooks with notes come first. Expenses is left out, because it has its own card. */
 function selectTileNotebooks(notebooks) {
@@ -20,20 +22,11 @@ function selectTileNotebooks(notebooks) {
 }
 
 export function NotebookGrid({ notebooks, onOpen }) {
-  const [isNarrow, setIsNarrow] = useState(false);
-  const hasTwoColumns = useIsLargeText() || isNarrow;
+  const { onLayout, cellStyle } = useGridColumns(GRID_OPTIONS);
   return (
-    <View
-      onLayout={({ nativeEvent }) =>
-        setIsNarrow(nativeEvent.layout.width < MIN_THREE_COLUMN_WIDTH)
-      }
-      style={styles.grid}
-    >
+    <View onLayout={onLayout} style={styles.grid}>
       {selectTileNotebooks(notebooks).map(notebook => (
-        <View
-          key={notebook.id}
-          style={[styles.cell, hasTwoColumns && styles.wideCell]}
-        >
+        <View key={notebook.id} style={[styles.cell, cellStyle]}>
           <NotebookTile notebook={notebook} onPress={() => onOpen(notebook)} />
         </View>
       ))}
@@ -43,6 +36,5 @@ export function NotebookGrid({ notebooks, onOpen }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_GAP / 2 },
-  cell: { width: '33.33%', padding: TILE_GAP / 2 },
-  wideCell: { width: '50%' },
+  cell: { padding: TILE_GAP / 2 },
 });

@@ -7,6 +7,9 @@ import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme/layout';
 import { formatCount } from '../../utils/text';
 
+/** More digits do not fit beside the badge at full size. */
+const MAX_FULL_SIZE_COUNT = 999;
+
 export function NotebookTile({ notebook, onPress }) {
   const styles = useStyles(buildStyles);
   const { name, noteCount } = notebook;
@@ -20,13 +23,9 @@ export function NotebookTile({ notebook, onPress }) {
         <NotebookBadge notebook={notebook} />
         {noteCount > 0 && (
           <AppText
-            variant="headline"
+            variant={noteCount > MAX_FULL_SIZE_COUNT ? 'caption' : 'headline'}
             weight="semibold"
             color="textSecondary"
-            align="right"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.count}
           >
             {noteCount}
           </AppText>
@@ -54,8 +53,11 @@ const buildStyles = theme => ({
     padding: 12,
     borderRadius: radii.tile,
   },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
-  count: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
   // Lets "Paperwork" stay on one line in the narrowest tile.
-  name: { marginRight: -8 },
+  name: { marginRight: -10 },
 });

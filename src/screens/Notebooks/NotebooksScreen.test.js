@@ -41,7 +41,9 @@ test('the running total follows the default currency', async () => {
   await services.settings.update({ currency: 'EUR' });
 
   expect(
-    await screen.findByText('Other currencies: −$45.00'),
+    await screen.findByLabelText(
+      /running total €0\.00, .* other currencies −\$45\.00$/,
+    ),
   ).toBeOnTheScreen();
 });
 

@@ -3,7 +3,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { AppText } from '../../components/common/AppText';
@@ -12,6 +11,7 @@ import { Notice } from '../../components/common/Notice';
 import { useNow } from '../../context/NowContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ReviewTextCard } from './ReviewTextCard';
@@ -32,12 +32,7 @@ export function ReviewPanel({ overview }) {
     { failureMessage: 'Something went wrong. Try again.', isInline: true },
   );
   const { errorMessage } = generation;
-
-  useEffect(() => {
-    if (errorMessage) {
-      screenReader.announce(errorMessage);
-    }
-  }, [screenReader, errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <>

@@ -1,10 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
-import { useServices } from '../../context/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const SUCCESS_NOTICE = {
   icon: CircleCheck,
@@ -30,12 +29,7 @@ export function ConnectionTest({ result, isRunning, onPress }) {
 }
 
 function TestResult({ errorMessage }) {
-  const { screenReader } = useServices();
-
-  useEffect(() => {
-    screenReader.announce(errorMessage ?? SUCCESS_NOTICE.title);
-  }, [screenReader, errorMessage]);
-
+  useAnnouncement(errorMessage ?? SUCCESS_NOTICE.title);
   return errorMessage ? (
     <Notice
       icon={TriangleAlert}

@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/useAction';
 
 function getHint(keyUrl, url) {
   if (!keyUrl) {
-    return 'Kept in the keychain. Sent only to this address.';
+    return 'Stored encrypted. Sent only to this address.';
   }
   return keyUrl === url
     ? 'Leave this empty to keep the saved key.'
@@ -37,7 +37,7 @@ export function KeyField({ url, onKeyRemoved, ...fieldProps }) {
     <View>
       <TextField
         label="Key"
-        placeholder={hasSavedKey ? 'Saved in the keychain' : 'Optional'}
+        placeholder={hasSavedKey ? 'Saved on this phone' : 'Optional'}
         secureTextEntry
         {...fieldProps}
       />

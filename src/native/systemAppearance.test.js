@@ -1,5 +1,12 @@
-import { Appearance } from 'react-native';
+import { Appearance, NativeModules } from 'react-native';
 import { systemAppearance } from './systemAppearance';
+
+NativeModules.Appearance = {
+  getColorScheme: () => 'dark',
+  setColorScheme: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
 
 test.each([
   ['dark', 'dark'],
@@ -14,3 +21,9 @@ test.each([
     expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
   },
 );
+
+test('with the appearance "system", React Native reports the system’s scheme', () => {
+  systemAppearance.setAppearance('system');
+
+  expect(Appearance.getColorScheme()).toBe('dark');
+});

@@ -29,7 +29,7 @@ export function useReminderCompletion(reminder) {
   const showUndoToast = useUndoToast(reminder);
   const isDone = reminder.state === 'done';
 
-  // The box stays filled until the query reloads, or a list recycles the row.
+  // The box stays filled until the query reloads with the reminder done or at its next occurrence.
   const occurrenceKey = `${reminder.id} ${reminder.dueAt} ${isDone}`;
   const [checkedKey, setCheckedKey] = useState(null);
   if (checkedKey !== null && checkedKey !== occurrenceKey) {

@@ -40,7 +40,7 @@ export function NotificationWarning() {
     state => WARNINGS[state.warning],
   );
   const { run } = useAction(() => warning.runAction(services), {
-    failureMessage: 'Settings didn’t open.',
+    failureMessage: 'That didn’t work. Try again.',
   });
   if (!warning) {
     return null;

@@ -47,10 +47,8 @@ export function SnoozeButton({ reminder }) {
   const now = useNow();
   const showUndoToast = useUndoToast(reminder);
   const anchorRef = useRef(null);
-  // An id rather than a flag, because the list may recycle this row for another reminder.
-  const [openReminderId, setOpenReminderId] = useState(null);
-  const isOpen = openReminderId === reminder.id;
-  const closeMenu = () => setOpenReminderId(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = () => setIsOpen(false);
 
   const snoozeAction = useAction(async ({ duration, dueAt }) => {
     closeMenu();
@@ -70,7 +68,7 @@ export function SnoozeButton({ reminder }) {
         color={isOpen ? 'primary' : 'textSecondary'}
         accessibilityLabel={`Snooze, ${reminder.title}`}
         aria-expanded={isOpen}
-        onPress={() => setOpenReminderId(reminder.id)}
+        onPress={() => setIsOpen(true)}
         style={isOpen && styles.openButton}
       />
       {isOpen && (

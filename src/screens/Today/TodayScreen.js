@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Mic from 'lucide-react-native/icons/mic';
 import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { CardSegment } from '../../components/common/CardSegment';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadingState } from '../../components/common/LoadingState';
@@ -15,7 +15,7 @@ import { useNow } from '../../context/NowContext';
 import { useServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { KEEP_SCROLL_OFFSET } from '../../theme/layout';
+import { exitTransition, layoutTransition } from '../../theme/motion';
 import { createTodayItems } from './createTodayItems';
 import { NothingDueCard } from './NothingDueCard';
 import { NotificationWarning } from './NotificationWarning';
@@ -27,8 +27,8 @@ const SECTION_LABELS = {
   upcoming: { label: 'Upcoming' },
 };
 
-const getItemKey = item => item.key;
-const getItemType = item => item.type;
+/** Screen heights of rows that stay mounted. The default of 21 would render 250 rows after each Done. */
+const WINDOW_SIZE_SCREENS = 5;
 
 export function TodayScreen({ navigation }) {
   const { formatLongWeekdayDate } = useFormatter();
@@ -54,30 +54,25 @@ function ReminderList({ now, onAddNote }) {
   if (!query.data) {
     return <LoadingState isError={query.isError} onRetry={query.refetch} />;
   }
-  if (query.data.length === 0) {
-    return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
-        <NotificationWarning />
+  // FlashList does not support layout transitions.
+  return (
+    <Animated.FlatList
+      ref={listRef}
+      data={createTodayItems(query.data, now)}
+      renderItem={renderItem}
+      itemLayoutAnimation={layoutTransition}
+      windowSize={WINDOW_SIZE_SCREENS}
+      ListHeaderComponent={NotificationWarning}
+      ListEmptyComponent={
         <EmptyState
           icon={Check}
           title="Nothing due today"
           message="Say a time in any note, like “call the plumber at 3”, and it shows up here."
           action={{ label: 'Add a note', icon: Mic, onPress: onAddNote }}
         />
-      </ScrollView>
-    );
-  }
-  return (
-    <FlashList
-      ref={listRef}
-      data={createTodayItems(query.data, now)}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      renderItem={renderItem}
-      ListHeaderComponent={NotificationWarning}
+      }
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={styles.content}
     />
   );
@@ -96,18 +91,19 @@ function renderItem({ item, index }) {
     );
   }
   return (
-    <CardSegment
-      isFirst={item.isFirst}
-      isLast={item.isLast}
-      dividerInset={REMINDER_TEXT_INSET}
-    >
-      <TodayRow reminder={item.reminder} section={item.section} />
-    </CardSegment>
+    <Animated.View exiting={exitTransition}>
+      <CardSegment
+        isFirst={item.isFirst}
+        isLast={item.isLast}
+        dividerInset={REMINDER_TEXT_INSET}
+      >
+        <TodayRow reminder={item.reminder} section={item.section} />
+      </CardSegment>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 24 },
-  emptyContent: { flexGrow: 1, paddingBottom: 48 },
+  content: { flexGrow: 1, paddingBottom: 48 },
   firstLabel: { paddingTop: 8 },
 });

@@ -20,7 +20,7 @@ import { UnsavedNoteSheet } from './UnsavedNoteSheet';
 
 const CAPSULE_HEIGHT = 56;
 /** Beyond this, the labels do not fit beside the button. */
-const MAX_LABEL_FONT_SCALE = 1.2;
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 /**
  * The record button with the Type button beside it. It saves what is said as a

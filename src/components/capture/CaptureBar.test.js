@@ -120,9 +120,8 @@ test.each([
   expect(await countNotes(services)).toBe(expectedCount);
 });
 
-test('activation by a screen reader starts a locked recording and moves the focus to Save', async () => {
-  const services = await renderVoiceApp();
-  const focus = jest.spyOn(services.screenReader, 'focus');
+test('activation by a screen reader starts a locked recording', async () => {
+  await renderVoiceApp();
 
   fireEvent(
     screen.getByLabelText('Record a note'),
@@ -133,6 +132,15 @@ test('activation by a screen reader starts a locked recording and moves the focu
   );
 
   expect(await screen.findByText('Tap to save')).toBeOnTheScreen();
+});
+
+test('the recording sheet moves the screen reader’s focus to Save', async () => {
+  const services = await renderVoiceApp();
+  const focus = jest.spyOn(services.screenReader, 'focus');
+
+  await holdRecordButton(services);
+  await waitFor(() => expect(focus).toHaveBeenCalled());
+
   expect(focus.mock.calls[0][0].props.accessibilityLabel).toBe('Save');
 });
 

@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { MAX_HINT_FONT_SCALE } from './RecordingHints';
 
 /** Says that the microphone permission is denied, and leads to where it is turned on. */
 export function MicrophoneHint() {
@@ -22,10 +23,20 @@ export function MicrophoneHint() {
       style={styles.hint}
     >
       <Icon icon={MicOff} color="warning" size={16} />
-      <AppText variant="footnote" color="warning" style={styles.message}>
+      <AppText
+        variant="footnote"
+        color="warning"
+        maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+        style={styles.message}
+      >
         Microphone is off
       </AppText>
-      <AppText variant="footnote" weight="bold" color="warning">
+      <AppText
+        variant="footnote"
+        weight="bold"
+        color="warning"
+        maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+      >
         Turn on
       </AppText>
     </Touchable>
@@ -44,4 +55,5 @@ const buildStyles = ({ colors }) => ({
     borderRadius: radii.capsule,
     backgroundColor: colors.warningTint,
   },
+  message: { flexShrink: 1 },
 });

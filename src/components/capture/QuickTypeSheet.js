@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_TYPED_TEXT_LENGTH } from '../../constants/limits';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { HEADING_MARGIN } from '../../theme/layout';
 import { countCharacters } from '../../utils/text';
 import { AppTextInput } from '../common/AppTextInput';
 import { Button } from '../common/Button';
@@ -20,8 +22,8 @@ import { useTypedDraft } from './useTypedDraft';
 export function QuickTypeSheet({ noteId, onCaptured, onClose }) {
   const { capture } = useServices();
   const { draftId, text, changeText } = useTypedDraft(noteId);
-  const canSave =
-    text.trim() !== '' && countCharacters(text) <= MAX_TYPED_TEXT_LENGTH;
+  const isLargeText = useIsLargeText();
+  const isTooLong = countCharacters(text) > MAX_TYPED_TEXT_LENGTH;
 
   const save = useAction(
     async () => {
@@ -42,14 +44,17 @@ export function QuickTypeSheet({ noteId, onCaptured, onClose }) {
 
   const footer = (
     <>
-      <ErrorText message={save.errorMessage} style={styles.inset} />
+      <ErrorText
+        message={isTooLong ? 'Too long to save.' : save.errorMessage}
+        style={styles.inset}
+      />
       <View style={[styles.footerRow, styles.inset]}>
         <CharacterCounter text={text} limit={MAX_TYPED_TEXT_LENGTH} />
         <Button
           label="Save"
           icon={Check}
           size="small"
-          isDisabled={!canSave}
+          isDisabled={text.trim() === '' || isTooLong}
           onPress={save.run}
           style={styles.save}
         />
@@ -62,6 +67,7 @@ export function QuickTypeSheet({ noteId, onCaptured, onClose }) {
       title={noteId ? 'Add to this' : 'New'}
       accent="note"
       footer={footer}
+      isScrollable={false}
       onClose={onClose}
     >
       <AppTextInput
@@ -71,7 +77,7 @@ export function QuickTypeSheet({ noteId, onCaptured, onClose }) {
         multiline
         value={text}
         onChangeText={changeText}
-        style={[styles.input, styles.inset]}
+        style={[styles.input, isLargeText && styles.tallInput]}
       />
     </Sheet>
   );
@@ -79,7 +85,15 @@ export function QuickTypeSheet({ noteId, onCaptured, onClose }) {
 
 const styles = StyleSheet.create({
   inset: { paddingLeft: 4 },
-  input: { height: 132 },
+  // On a small phone it shrinks, so that the cursor stays above the keyboard.
+  input: {
+    flexShrink: 1,
+    height: 132,
+    marginHorizontal: HEADING_MARGIN,
+    marginTop: 4,
+    marginBottom: 12,
+  },
+  tallInput: { height: 240 },
   footerRow: {
     flexDirection: 'row',
     alignItems: 'center',

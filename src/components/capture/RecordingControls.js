@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -8,6 +8,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
+import { useOverlayFocus } from '../common/useOverlayFocus';
 import { LiveRecordButton } from './LiveRecordButton';
 import {
   CancelHint,
@@ -47,7 +48,7 @@ export function RecordingControls({ phase, drag, actionLabel, isNearBottom }) {
           {phase === 'held' && <CancelHint drag={drag} />}
           {phase === 'locked' && <CancelButton />}
         </View>
-        <StopButton label={actionLabel} isLocked={phase === 'locked'}>
+        <StopButton label={actionLabel}>
           <LiveRecordButton phase={phase} drag={drag} />
         </StopButton>
         <View style={styles.side}>
@@ -60,16 +61,9 @@ export function RecordingControls({ phase, drag, actionLabel, isNearBottom }) {
 }
 
 /** Takes the screen reader's focus, so that a second activation ends the recording. */
-function StopButton({ label, isLocked, children }) {
-  const { speech, screenReader } = useServices();
-  const buttonRef = useRef(null);
-
-  useEffect(() => {
-    if (isLocked) {
-      screenReader.focus(buttonRef.current);
-    }
-  }, [screenReader, isLocked]);
-
+function StopButton({ label, children }) {
+  const { speech } = useServices();
+  const buttonRef = useOverlayFocus();
   return (
     <Touchable
       ref={buttonRef}

@@ -5,6 +5,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../context/ServicesContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRecordingPhase } from '../../hooks/useSpeechState';
 import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme/layout';
@@ -58,6 +59,7 @@ export function RecordingSheet(props) {
 function RecordingPanel({ prompt, onDismiss, ...controlProps }) {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { progress } = useOverlayState();
   const risePoints = useReducedMotion() ? 0 : RISE_POINTS;
   const isFinishing = controlProps.phase === 'finishing';
@@ -99,7 +101,7 @@ function RecordingPanel({ prompt, onDismiss, ...controlProps }) {
           <LiveTranscript
             variant="title1"
             weight="bold"
-            lineCount={3}
+            lineCount={isLargeText ? 2 : 3}
             placeholder={isFinishing ? 'Writing it down…' : prompt}
             coloredWordCount={isFinishing ? 0 : NEWEST_WORD_COUNT}
           />

@@ -1,6 +1,6 @@
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useServices } from '../../context/ServicesContext';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
@@ -20,9 +20,6 @@ export function VoiceQueryButton({ onText }) {
   const drag = useSharedValue(NO_DRAG);
 
   async function listenForQuery() {
-    if (!unavailableReason) {
-      Keyboard.dismiss();
-    }
     const { outcome, text } = await speech.listen({ locksOnTap });
     if (text === '') {
       showOutcomeToast(outcome);
@@ -53,7 +50,7 @@ export function VoiceQueryButton({ onText }) {
         )}
         {!unavailableReason && (
           <AppText variant="label" aria-hidden>
-            Hold to speak
+            {locksOnTap ? 'Tap to speak' : 'Hold to speak'}
           </AppText>
         )}
       </View>

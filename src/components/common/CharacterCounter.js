@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { countCharacters } from '../../utils/text';
 import { AppText } from './AppText';
@@ -11,8 +12,11 @@ export function CharacterCounter({ text, limit }) {
       variant="caption"
       color={length > limit ? 'danger' : 'textSecondary'}
       isTabular
+      style={styles.counter}
     >
       {`${formatNumber(length)} / ${formatNumber(limit)}`}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ counter: { flexShrink: 1 } });

@@ -20,6 +20,7 @@ export function IconBadge({
   icon: Glyph,
   hue = 'primary',
   size = DEFAULT_SIZE,
+  style,
 }) {
   const { foreground, tint } = getBadgeColors(useAppTheme(), hue);
   const scale = size / DEFAULT_SIZE;
@@ -34,6 +35,7 @@ export function IconBadge({
           borderRadius: radii.badge * scale,
           backgroundColor: tint,
         },
+        style,
       ]}
     >
       <Glyph color={foreground} size={Math.round(DEFAULT_ICON_SIZE * scale)} />

@@ -7,11 +7,11 @@ import { Card } from './Card';
  *
  * @param {{rows: {icon: object, hue?: string, title: string, detail: string}[]}} props
  */
-export function InfoCard({ rows, style }) {
+export function InfoCard({ rows, style, rowStyle }) {
   return (
     <Card dividerInset={BADGE_ROW_TEXT_INSET} style={style}>
       {rows.map(({ icon, hue, title, detail }) => (
-        <BadgeRow key={title} icon={icon} hue={hue}>
+        <BadgeRow key={title} icon={icon} hue={hue} style={rowStyle}>
           <AppText variant="label">{title}</AppText>
           <AppText variant="footnote" color="textSecondary">
             {detail}

@@ -28,7 +28,7 @@ export function Notice({
     <View
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
-      <Icon icon={icon} color={tone} />
+      {!isLargeText && <Icon icon={icon} color={tone} />}
       <View style={styles.text}>
         <AppText variant="cardTitle" color={tone}>
           {title}

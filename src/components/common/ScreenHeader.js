@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useFittedFont } from '../../hooks/useFittedFont';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { HEADING_MARGIN, SCREEN_MARGIN } from '../../theme/layout';
 import { AccentTitle } from './AccentTitle';
@@ -23,6 +24,7 @@ export function ScreenHeader({
   children,
 }) {
   const styles = useStyles(buildStyles);
+  const isLargeText = useIsLargeText();
   const { onLayout, fontProps } = useFittedFont(`${title} ${accent}`, 'title1');
   return (
     <View style={[styles.header, hasDivider && styles.divider, style]}>
@@ -31,6 +33,7 @@ export function ScreenHeader({
           variant="overline"
           color="textSecondary"
           maxFontSizeMultiplier={MAX_OVERLINE_FONT_SCALE}
+          style={isLargeText && styles.narrowOverline}
         >
           {overline}
         </AppText>
@@ -59,4 +62,5 @@ const buildStyles = ({ colors }) => ({
   },
   divider: { borderBottomColor: colors.border },
   heading: { flex: 1, gap: 2 },
+  narrowOverline: { letterSpacing: 0 },
 });

@@ -25,6 +25,7 @@ import { useSheetMotion } from './useSheetMotion';
  * @param {import('react').ReactNode} [props.headerAction]
  * @param {import('react').ReactNode} [props.footer] Stays visible below the scrolling content.
  * @param {boolean} [props.hasOwnList] Fills the screen and leaves scrolling to a list in `children`.
+ * @param {boolean} [props.isScrollable] False for `children` that shrink to fit and scroll by themselves.
  * @param {object} [props.scrollRef] Receives the `ScrollView` around `children`.
  */
 export function Sheet(props) {
@@ -43,6 +44,7 @@ function SheetPanel({
   headerAction,
   footer,
   hasOwnList = false,
+  isScrollable = !hasOwnList,
   scrollRef,
   children,
 }) {
@@ -88,9 +90,7 @@ function SheetPanel({
             </View>
           </View>
         </GestureDetector>
-        {hasOwnList ? (
-          children
-        ) : (
+        {isScrollable ? (
           <ScrollView
             ref={scrollRef}
             alwaysBounceVertical={false}
@@ -99,6 +99,8 @@ function SheetPanel({
           >
             {children}
           </ScrollView>
+        ) : (
+          children
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>

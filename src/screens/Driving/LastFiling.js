@@ -6,10 +6,8 @@ import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { NOTEBOOK_ICONS } from '../../components/notebook/notebookIcons';
 import { useServices } from '../../context/ServicesContext';
+import { useFittedFont } from '../../hooks/useFittedFont';
 import { DrivingText } from './DrivingText';
-
-/** A name that does not fit shrinks this far before it is cut. */
-const MIN_TITLE_SCALE = 0.7;
 
 function describeState({ lastNotebook, filingCount }) {
   if (filingCount > 0) {
@@ -34,6 +32,7 @@ export function LastFiling({ color }) {
   const { caption, title, icon } = describeState(
     useStore(useServices().driving.store),
   );
+  const { onLayout, fontProps } = useFittedFont(title, 'drivingTitle');
   return (
     <View accessible style={styles.filing}>
       <DrivingText variant="title2" weight="semibold" color={color}>
@@ -41,16 +40,11 @@ export function LastFiling({ color }) {
       </DrivingText>
       <View style={styles.titleRow}>
         <Icon icon={icon} color={color} size={42} />
-        <AppText
-          variant="drivingTitle"
-          color={color}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={MIN_TITLE_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.title} onLayout={onLayout}>
+          <AppText color={color} numberOfLines={1} {...fontProps}>
+            {title}
+          </AppText>
+        </View>
       </View>
     </View>
   );

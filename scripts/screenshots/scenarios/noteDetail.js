@@ -1,10 +1,16 @@
 import { dictate } from '../../../test/browser/dictate';
+import { createLongTitledNote, createNote } from '../../../test/browser/notes';
 
 const VET_NOTE = 'Vet visit for Miso';
 const LIST_NOTE = 'Weekend groceries';
 const FULL_NOTE_TEXTS = [
   'Ideas for the novel',
   ...Array(49).fill('The lighthouse keeper never learned to swim'),
+];
+const LONG_NOTE_TEXTS = [
+  'Paid $10,000,000 for the accommodation and the transportation',
+  'Call +44 20 7946 0958 every Wednesday at 11:30am, or see example.com/reservations/mediterranean/confirmation',
+  'اتصل بالفندق على الرقم 555-0142 لتأكيد الحجز',
 ];
 
 async function waitForNote(app) {
@@ -14,15 +20,6 @@ async function waitForNote(app) {
 async function pressControls(app, ...labels) {
   for (const label of labels) {
     await app.press(label);
-  }
-}
-
-async function captureSentences(app, texts) {
-  let noteId;
-  for (const text of texts) {
-    const capture = { text, source: 'voice', noteId };
-    ({ noteId } = await app.callService('capture.captureNote', capture));
-    await app.callService('organizing.processQueue');
   }
 }
 
@@ -50,13 +47,26 @@ function onNewNote(name, texts, { prepare, run } = {}) {
     name,
     async prepare(app) {
       await prepare?.(app);
-      await captureSentences(app, texts);
+      await createNote(app, texts);
     },
     async run(app) {
       const note = await getNewestNote(app);
       await app.pressText(note.title);
       await waitForNote(app);
       await run?.(app, note);
+    },
+  };
+}
+
+/** A scenario that opens a note of extreme contents, with the text `visibleText` scrolled to the top. */
+function onLongNote(name, visibleText) {
+  return {
+    name,
+    prepare: app => createLongTitledNote(app, LONG_NOTE_TEXTS),
+    async run(app) {
+      await app.pressText(/^اتصل/);
+      await waitForNote(app);
+      await app.getText(visibleText).evaluate(text => text.scrollIntoView());
     },
   };
 }
@@ -70,6 +80,8 @@ const contentScenarios = [
     await app.getText('What you said').hover();
     await app.page.mouse.wheel(0, 2000);
   }),
+  onLongNote('note-long-heading', /^Confirm the/),
+  onLongNote('note-long-timeline', 'What you said'),
   onSampleNote('note-checklist', LIST_NOTE),
   onSampleNote('note-checklist-editing', LIST_NOTE, app =>
     app.press('Edit list'),
@@ -129,7 +141,7 @@ const editingScenarios = [
     run: app => pressControls(app, 'More', 'Merge into another note'),
   }),
   onNewNote('note-merged-while-open', ['Ask about the loft insulation'], {
-    prepare: app => captureSentences(app, ['Get a quote from the roofer']),
+    prepare: app => createNote(app, ['Get a quote from the roofer']),
     async run(app, note) {
       const { items } = await app.callService('notes.listNotes');
       await app.callService('notes.mergeNotes', note.id, items[1].id);

@@ -1,3 +1,5 @@
+import { createLongTitledNote, createNote } from '../../../test/browser/notes';
+
 const REPEATING_NOTES = [
   'Take the pills every day at 8am',
   'Pay the rent on the 1st of every month',
@@ -6,8 +8,7 @@ const REPEATING_NOTES = [
 
 async function addNotes(app, texts) {
   for (const text of texts) {
-    await app.callService('capture.captureNote', { text, source: 'voice' });
-    await app.callService('organizing.processQueue');
+    await createNote(app, [text]);
   }
 }
 
@@ -92,6 +93,17 @@ export const scenarios = [
     },
   },
   {
+    name: 'today-long-titles',
+    async prepare(app) {
+      await createLongTitledNote(app, ['Call every Wednesday at 11:30am']);
+      await createNote(app, [
+        'اتصل بالطبيب البيطري بخصوص القطة',
+        'Today at 3pm',
+      ]);
+    },
+    run: app => openToday(app, 'Every Wednesday'),
+  },
+  {
     name: 'home-over-five-due',
     hasSampleNotes: true,
     async run(app) {
@@ -124,17 +136,11 @@ export const scenarios = [
   {
     name: 'reminder-rows',
     async prepare(app) {
-      const { noteId } = await app.callService('capture.captureNote', {
-        text: 'Give Miso her eye drops at 11am',
-        source: 'voice',
-      });
-      for (const text of ['Again at 2pm', 'Then every day at 8am']) {
-        await app.callService('capture.captureNote', {
-          text,
-          source: 'voice',
-          noteId,
-        });
-      }
+      await createNote(app, [
+        'Give Miso her eye drops at 11am',
+        'Again at 2pm',
+        'Then every day at 8am',
+      ]);
       await app.callService('clock.setTime', '2027-01-13T15:00');
     },
     async run(app) {

@@ -1,18 +1,21 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { Touchable } from '../common/Touchable';
+import { HasBadgesContext } from './NoteDetailCard';
 
 /**
- * A row of note detail's card. `badge` and the lines of text in `children` form one
+ * A row of a `NoteDetailCard`. `badge` and the lines of text in `children` form one
  * button, which takes the remaining props; `control` is a second button beside it.
  */
 export function NoteDetailRow({ badge, control, children, ...touchableProps }) {
   const isLargeText = useIsLargeText();
+  const hasBadge = useContext(HasBadgesContext);
   return (
     <View style={[styles.row, !isLargeText && styles.sideBySide]}>
       <Touchable style={styles.summary} {...touchableProps}>
-        {badge}
+        {hasBadge && badge}
         <View style={styles.text}>{children}</View>
       </Touchable>
       <View style={styles.control}>{control}</View>

@@ -9,13 +9,11 @@ import { AppText } from '../common/AppText';
 import { Checkbox } from '../common/Checkbox';
 import { IconBadge } from '../common/IconBadge';
 import { Touchable } from '../common/Touchable';
+import { preventBreakInTime, preventLineBreaks } from '../note/lineBreaks';
 import { NoteDetailRow } from '../note/NoteDetailRow';
 import { describeRepeatRule } from './describeRepeatRule';
 import { ReminderSheet } from './ReminderSheet';
 import { useReminderCompletion } from './useReminderCompletion';
-
-/** On a narrow phone, a line must not break before "AM" or "PM". */
-const keepTimeTogether = text => text.replace(/ ([AP]M)$/, '\u00A0$1');
 
 /** "Reminder · Thu 14 Jan", "Overdue · Every day". */
 function describeStatus(
@@ -27,7 +25,7 @@ function describeStatus(
   const isDayRelative = formatter.formatDay(dueAt, now) !== date;
   const parts = repeatRule
     ? [status, describeRepeatRule(repeatRule, formatter)]
-    : [status || 'Reminder', isDayRelative && date];
+    : [status || 'Reminder', isDayRelative && preventLineBreaks(date)];
   return parts.filter(Boolean).join(' · ');
 }
 
@@ -73,7 +71,7 @@ export function NoteReminderRow({ reminder }) {
           color={isChecked ? 'textSecondary' : 'textPrimary'}
           style={isChecked && styles.struckThrough}
         >
-          {keepTimeTogether(dueText)}
+          {preventBreakInTime(dueText)}
         </AppText>
         <AppText
           variant="footnote"
@@ -102,6 +100,7 @@ const buildStyles = ({ colors }) => ({
     gap: 8,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 10,
+    paddingVertical: 8,
     borderRadius: radii.smallButton,
     backgroundColor: colors.surfaceMuted,
   },

@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 import { DateTimeFields } from './DateTimeFields';
 import { getInitialDueAt } from './getInitialDueAt';
 import { RemoveReminderButton } from './RemoveReminderButton';
@@ -19,11 +19,14 @@ export function ReminderSheet({ noteId, reminder, onClose }) {
     frequency: reminder?.repeatRule?.frequency ?? null,
   }));
   const [input, setInput] = useState(initialInput);
+  const hasChanges =
+    input.dueAt !== initialInput.dueAt ||
+    input.frequency !== initialInput.frequency;
 
   async function saveReminder() {
     if (!reminder) {
       await reminders.addReminder(noteId, input);
-    } else if (input !== initialInput) {
+    } else if (hasChanges) {
       await reminders.updateReminder(reminder.id, input);
     }
     onClose();
@@ -37,9 +40,10 @@ export function ReminderSheet({ noteId, reminder, onClose }) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={reminder ? 'Edit' : 'Add'}
       accent="reminder"
+      hasChanges={hasChanges}
       onClose={onClose}
       headerAction={
         reminder && (
@@ -63,6 +67,6 @@ export function ReminderSheet({ noteId, reminder, onClose }) {
         value={input.frequency}
         onChange={frequency => updateInput({ frequency })}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,23 +2,25 @@ import Bell from 'lucide-react-native/icons/bell';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SCREEN_MARGIN } from '../../theme/layout';
 
 /** Offers the first reminder and the first photo of a note that lacks them. */
-export function AddButtons({ note, onAddReminder, onAddPhoto }) {
+export function AddButtons({ note, isAddingPhoto, onAddReminder, onAddPhoto }) {
+  const isLargeText = useIsLargeText();
   const hasReminders = note.reminders.length > 0;
   const hasPhotos = note.photos.length > 0;
   const buttonProps = {
     variant: 'outline',
     size: 'small',
-    style: styles.button,
+    style: !isLargeText && styles.sideBySideButton,
   };
 
   if (hasReminders && hasPhotos) {
     return null;
   }
   return (
-    <View style={styles.row}>
+    <View style={[styles.buttons, !isLargeText && styles.sideBySide]}>
       {!hasReminders && (
         <Button
           label="Add reminder"
@@ -31,6 +33,7 @@ export function AddButtons({ note, onAddReminder, onAddPhoto }) {
         <Button
           label="Add photo"
           icon={ImagePlus}
+          isBusy={isAddingPhoto}
           onPress={onAddPhoto}
           {...buttonProps}
         />
@@ -40,12 +43,7 @@ export function AddButtons({ note, onAddReminder, onAddPhoto }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 8,
-    marginHorizontal: SCREEN_MARGIN,
-    marginTop: 14,
-  },
-  button: { flexGrow: 1, flexBasis: '45%', paddingHorizontal: 8 },
+  buttons: { gap: 8, marginHorizontal: SCREEN_MARGIN, marginTop: 14 },
+  sideBySide: { flexDirection: 'row' },
+  sideBySideButton: { flex: 1, paddingHorizontal: 8 },
 });

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { TouchableRow } from '../../components/common/TouchableRow';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { layoutTransition } from '../../theme/motion';
+import { exitTransition, layoutTransition } from '../../theme/motion';
 
 function ChecklistRowContent({ item, isRemovable }) {
   const { checklists, haptics } = useServices();
@@ -16,10 +16,17 @@ function ChecklistRowContent({ item, isRemovable }) {
     await checklists.setItemChecked(item.id, !item.isChecked);
     haptics.trigger('light');
   });
-  const remove = useAction(() => checklists.removeItem(item.id));
+  const remove = useAction(async () => {
+    await checklists.removeItem(item.id);
+    haptics.trigger('warning');
+  });
 
   return (
-    <Animated.View layout={layoutTransition} style={styles.row}>
+    <Animated.View
+      layout={layoutTransition}
+      exiting={exitTransition}
+      style={styles.row}
+    >
       <TouchableRow
         role="checkbox"
         accessibilityLabel={item.text}

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import { Button } from '../../components/common/Button';
 import { ErrorText } from '../../components/common/ErrorText';
 import { FormSheet } from '../../components/common/FormSheet';
@@ -24,12 +23,7 @@ export function EditSheet({
   const footer = (
     <>
       <ErrorText message={save.errorMessage} />
-      <Button
-        label="Save"
-        icon={Check}
-        isDisabled={!isValid}
-        onPress={save.run}
-      />
+      <Button label="Save" isDisabled={!isValid} onPress={save.run} />
     </>
   );
 

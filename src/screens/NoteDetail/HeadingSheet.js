@@ -27,6 +27,7 @@ export function HeadingSheet({ note, onClose }) {
       <TextField
         label="Title"
         autoFocus
+        returnKeyType="done"
         value={title}
         onChangeText={text => setChanges({ ...changes, title: text })}
         characterLimit={TITLE_RULE.maxLength}
@@ -36,6 +37,8 @@ export function HeadingSheet({ note, onClose }) {
         label="Summary"
         placeholder="Optional"
         multiline
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         value={summary}
         onChangeText={text => setChanges({ ...changes, summary: text })}
         characterLimit={SUMMARY_RULE.maxLength}

@@ -51,10 +51,15 @@ export function NoteContent({ note, mergedNoteId }) {
           <Checklist noteId={note.id} items={note.checklistItems} />
         )}
         {note.photos.length > 0 && (
-          <PhotoGrid photos={note.photos} onAddPhoto={photoPicker.openMenu} />
+          <PhotoGrid
+            photos={note.photos}
+            isAddingPhoto={photoPicker.isAdding}
+            onAddPhoto={photoPicker.openMenu}
+          />
         )}
         <AddButtons
           note={note}
+          isAddingPhoto={photoPicker.isAdding}
           onAddReminder={addReminder}
           onAddPhoto={photoPicker.openMenu}
         />

@@ -9,7 +9,7 @@ import { useFollowedNote } from './useFollowedNote';
 
 export function NoteDetailScreen({ route }) {
   const { noteId } = route.params;
-  // A notification can point the open screen at another note, which must not inherit its state.
+  // `navigate` reuses the open screen for another note, which must not inherit its state.
   return <NoteLoader key={noteId} noteId={noteId} />;
 }
 

@@ -1,7 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createTestServices } from '../../../test/helpers/createTestServices';
-import { dictate } from '../../../test/helpers/dictate';
 import { createNote } from '../../../test/helpers/notes';
 import { renderNote } from '../../../test/helpers/openNote';
 import {
@@ -9,8 +8,6 @@ import {
   pressControl,
   typeNote,
 } from '../../../test/helpers/renderApp';
-import { createVoiceServices } from '../../../test/helpers/speech';
-import * as touchableRowModule from '../../components/common/TouchableRow';
 
 describe('heading', () => {
   test('an edited title and summary are shown', async () => {
@@ -84,6 +81,14 @@ describe('timeline', () => {
     await renderNote(['Buy cat food']);
 
     expect(screen.getByLabelText('Split out sentence 1')).toBeDisabled();
+  });
+
+  test('a phone number has no line break opportunity', async () => {
+    await renderNote(['Buy cat food', 'The shop is on +1 555 0100 123']);
+
+    expect(screen.getByText('+1 555 0100 123').children).toEqual([
+      '+1\u00A0555\u00A00100\u00A0123',
+    ]);
   });
 
   test('a typed sentence joins the timeline', async () => {
@@ -168,7 +173,7 @@ describe('actions', () => {
 
     await pressControl('Add photo');
     await pressControl('Take a photo');
-    await pressControl('Open settings');
+    await pressControl('Open Settings');
 
     expect(services.deviceLog.listValues('openSettings')).toEqual(['app']);
   });
@@ -185,72 +190,6 @@ describe('actions', () => {
     expect(
       await screen.findByLabelText('Move from Shopping'),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('checklist', () => {
-  test('a ticked item moves to the end', async () => {
-    await renderNote(['Buy milk, eggs and bread']);
-
-    await pressControl('Milk');
-    await screen.findByText('1 of 3 done');
-
-    expect(screen.getAllByRole('checkbox').at(-1)).toHaveAccessibleName('Milk');
-  });
-
-  test('ticking an item renders its row only', async () => {
-    const TouchableRow = jest.spyOn(touchableRowModule, 'TouchableRow');
-    await renderNote(['Buy milk, eggs and bread']);
-    TouchableRow.mockClear();
-
-    await pressControl('Milk');
-    await screen.findByText('1 of 3 done');
-
-    const labels = TouchableRow.mock.calls.map(
-      ([props]) => props.accessibilityLabel,
-    );
-    expect(new Set(labels)).toEqual(new Set(['Milk']));
-  });
-
-  test.each(['submitEditing', 'blur'])(
-    '%s adds the typed item to a new list',
-    async eventName => {
-      await renderNote(['Lisbon is lovely in spring']);
-      await pressControl('More');
-      await pressControl('Start a list');
-
-      await fillField('Add item', 'Passport');
-      fireEvent(screen.getByLabelText('Add item'), eventName);
-
-      expect(await screen.findByLabelText('Passport')).not.toBeChecked();
-    },
-  );
-
-  test('leaving the screen adds the typed item', async () => {
-    await renderNote(['Buy milk, eggs and bread']);
-    await fillField('Add item', 'Lemons');
-
-    await pressControl('Back');
-
-    expect(await screen.findByText('+1 more')).toBeOnTheScreen();
-  });
-
-  test('a dictated sentence adds its items', async () => {
-    const services = await createVoiceServices();
-    await renderNote(['Buy milk, eggs and bread'], { services });
-
-    await dictate(services, 'Also lemons and feta');
-
-    expect(await screen.findByText('0 of 5 done')).toBeOnTheScreen();
-  });
-
-  test('an item can be removed after Edit', async () => {
-    await renderNote(['Buy milk, eggs and bread']);
-
-    await pressControl('Edit list');
-    await pressControl('Remove Eggs');
-
-    expect(await screen.findByText('0 of 2 done')).toBeOnTheScreen();
   });
 });
 

@@ -13,9 +13,9 @@ import { MenuSheet } from '../../components/common/MenuSheet';
 import { NavigationBar } from '../../components/common/NavigationBar';
 import { showToast } from '../../components/common/Toast';
 import { MoneyEntrySheet } from '../../components/money/MoneyEntrySheet';
+import { useIsCompact } from '../../components/note/useIsCompact';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { DeleteNoteDialog } from './DeleteNoteDialog';
 import { MergeSheet } from './MergeSheet';
 import { NotebookButton } from './NotebookButton';
@@ -27,8 +27,7 @@ const MIN_FULL_BAR_WIDTH_POINTS = 360;
 export function NoteToolbar({ note, onAddReminder, onStartList }) {
   const { actions } = useServices();
   const [overlay, setOverlay] = useState(null);
-  const [isNarrow, setIsNarrow] = useState(false);
-  const isCompact = useIsLargeText() || isNarrow;
+  const { isCompact, onLayout } = useIsCompact(MIN_FULL_BAR_WIDTH_POINTS);
   const closeOverlay = () => setOverlay(null);
   const share = useAction(() => actions.shareNote(note), {
     failureMessage: 'This note couldn’t be shared. Try again.',
@@ -70,11 +69,7 @@ export function NoteToolbar({ note, onAddReminder, onStartList }) {
   const buttons = isCompact ? [moreCommand] : [deleteCommand, moreCommand];
 
   return (
-    <View
-      onLayout={({ nativeEvent }) =>
-        setIsNarrow(nativeEvent.layout.width < MIN_FULL_BAR_WIDTH_POINTS)
-      }
-    >
+    <View onLayout={onLayout}>
       <NavigationBar
         actions={buttons.map(({ label, icon, onPress }) => (
           <IconButton

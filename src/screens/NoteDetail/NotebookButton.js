@@ -1,6 +1,8 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
 import { Touchable } from '../../components/common/Touchable';
 import { MoveSheet } from '../../components/notebook/MoveSheet';
 import { NotebookBadge } from '../../components/notebook/NotebookBadge';
@@ -8,7 +10,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TOUCH_SIZE, radii } from '../../theme/layout';
 
-/** Shows the note's notebook, and opens the Move sheet. */
+/** Shows the note's notebook, and opens the Move sheet. Large text leaves room only for the name. */
 export function NotebookButton({ note }) {
   const styles = useStyles(buildStyles);
   const isLargeText = useIsLargeText();
@@ -28,10 +30,18 @@ export function NotebookButton({ note }) {
         <AppText variant="label" numberOfLines={1} style={styles.name}>
           {note.notebook.name}
         </AppText>
-        <View style={styles.separator} />
-        <AppText variant="label" color="primary">
-          Move
-        </AppText>
+        {isLargeText ? (
+          <View style={styles.chevron}>
+            <Icon icon={ChevronDown} color="primary" />
+          </View>
+        ) : (
+          <>
+            <View style={styles.separator} />
+            <AppText variant="label" color="primary">
+              Move
+            </AppText>
+          </>
+        )}
       </Touchable>
       {isMoving && <MoveSheet note={note} onClose={() => setIsMoving(false)} />}
     </>
@@ -58,6 +68,7 @@ const buildStyles = ({ colors }) => ({
     overflow: 'hidden',
   },
   name: { flexShrink: 1 },
+  chevron: { marginLeft: 4, marginRight: -4 },
   separator: {
     width: 1,
     height: 16,

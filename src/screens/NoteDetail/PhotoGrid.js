@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { Touchable } from '../../components/common/Touchable';
 import { PhotoImage } from '../../components/note/PhotoImage';
 import { MAX_PHOTOS_PER_NOTE } from '../../constants/limits';
+import { useAppTheme } from '../../context/AppearanceContext';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, SCREEN_MARGIN } from '../../theme/layout';
 
@@ -14,8 +15,9 @@ const TILE_GAP = 8;
 const TILE_HEIGHT = 108;
 
 /** Thumbnails in three columns, followed by the tile that adds one. */
-export function PhotoGrid({ photos, onAddPhoto }) {
+export function PhotoGrid({ photos, isAddingPhoto, onAddPhoto }) {
   const styles = useStyles(buildStyles);
+  const { colors } = useAppTheme();
   const navigation = useNavigation();
   const addColor =
     photos.length < MAX_PHOTOS_PER_NOTE ? 'primary' : 'textSecondary';
@@ -41,11 +43,16 @@ export function PhotoGrid({ photos, onAddPhoto }) {
         ))}
         <Touchable
           accessibilityLabel="Add photo"
+          aria-busy={isAddingPhoto}
           onPress={onAddPhoto}
           style={styles.cell}
         >
           <View style={[styles.tile, styles.addTile]}>
-            <Icon icon={ImagePlus} color={addColor} size={22} />
+            {isAddingPhoto ? (
+              <ActivityIndicator color={colors.primary} />
+            ) : (
+              <Icon icon={ImagePlus} color={addColor} size={22} />
+            )}
             <AppText variant="caption" color={addColor} align="center">
               Add photo
             </AppText>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/common/Card';
 import { NoteMoneyRow } from '../../components/money/NoteMoneyRow';
+import { NoteDetailCard } from '../../components/note/NoteDetailCard';
 import { NoteReminderRow } from '../../components/reminder/NoteReminderRow';
 import { SCREEN_MARGIN } from '../../theme/layout';
 
@@ -13,14 +13,14 @@ export function ReminderAndMoneyCard({ reminders, moneyEntries }) {
     (first, second) => first.dueAt - second.dueAt,
   );
   return (
-    <Card dividerInset={64} style={styles.card}>
+    <NoteDetailCard style={styles.card}>
       {sortedReminders.map(reminder => (
         <NoteReminderRow key={reminder.id} reminder={reminder} />
       ))}
       {moneyEntries.map(entry => (
         <NoteMoneyRow key={entry.id} entry={entry} />
       ))}
-    </Card>
+    </NoteDetailCard>
   );
 }
 

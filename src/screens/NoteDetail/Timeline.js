@@ -1,13 +1,16 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { SectionLabel } from '../../components/common/SectionLabel';
 import { SCREEN_MARGIN } from '../../theme/layout';
+import { CorrectionSheet } from './CorrectionSheet';
 import { TimelineEntry } from './TimelineEntry';
 import { UtteranceActions } from './UtteranceActions';
 import { UtteranceWarnings } from './UtteranceWarnings';
 
 /** Every original sentence of a note, oldest first. */
 export function Timeline({ utterances, entities, warnsOfPastTimes }) {
+  const [editedUtterance, setEditedUtterance] = useState(null);
   const isMerged = utterances.length > 1;
 
   function renderEntry(utterance, index) {
@@ -26,6 +29,7 @@ export function Timeline({ utterances, entities, warnsOfPastTimes }) {
             utterance={utterance}
             ordinal={index + 1}
             canSplit={isMerged}
+            onEdit={() => setEditedUtterance(utterance)}
           />
         }
       >
@@ -44,6 +48,12 @@ export function Timeline({ utterances, entities, warnsOfPastTimes }) {
         detail={isMerged ? `${utterances.length} merged` : undefined}
       />
       <Card style={styles.card}>{utterances.map(renderEntry)}</Card>
+      {editedUtterance && (
+        <CorrectionSheet
+          utterance={editedUtterance}
+          onClose={() => setEditedUtterance(null)}
+        />
+      )}
     </>
   );
 }

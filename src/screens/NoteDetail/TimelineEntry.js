@@ -4,23 +4,21 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
+import { preventBreakInTime } from '../../components/note/lineBreaks';
 import { useNow } from '../../context/NowContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
-import { radii } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, radii } from '../../theme/layout';
 import { layoutTransition } from '../../theme/motion';
-import { splitByEntities } from './splitByEntities';
+import { UtteranceText } from './UtteranceText';
 
 const SOURCES = {
   voice: { icon: Mic, label: 'Spoken' },
   keyboard: { icon: KeyboardIcon, label: 'Typed' },
 };
 
-/** On a narrow screen, wraps a date and time before the hour rather than before AM or PM. */
-const joinDayPeriod = time => time.replace(/ ([AP]M)$/, '\u00A0$1');
-
-/** One utterance with its `entities` colored, `actions` beside its time, and `children` below its text. */
+/** One utterance, with `children` below its text. `actions` are beside its time or, in large text, last. */
 export function TimelineEntry({
   utterance,
   entities,
@@ -43,7 +41,7 @@ export function TimelineEntry({
         {!isLast && <View style={styles.connector} />}
       </View>
       <View style={styles.body}>
-        <View style={!isLargeText && styles.headerRow}>
+        <View style={styles.headerRow}>
           <AppText
             variant="footnote"
             weight="medium"
@@ -51,23 +49,13 @@ export function TimelineEntry({
             accessibilityLabel={`${source.label} ${time}`}
             style={styles.time}
           >
-            {joinDayPeriod(time)}
+            {preventBreakInTime(time)}
           </AppText>
-          {actions}
+          {!isLargeText && actions}
         </View>
-        <AppText selectable>
-          {splitByEntities(utterance.text, entities).map(
-            ({ text, isEntity }, index) =>
-              isEntity ? (
-                <AppText key={index} color="primary">
-                  {text}
-                </AppText>
-              ) : (
-                text
-              ),
-          )}
-        </AppText>
+        <UtteranceText text={utterance.text} entities={entities} />
         {children}
+        {isLargeText && actions}
       </View>
     </Animated.View>
   );
@@ -92,6 +80,7 @@ const buildStyles = ({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    minHeight: MIN_TOUCH_SIZE,
   },
   time: { flexShrink: 1 },
 });

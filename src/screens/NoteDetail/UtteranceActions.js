@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Split from 'lucide-react-native/icons/split';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { LinkButton } from '../../components/common/LinkButton';
 import { showToast } from '../../components/common/Toast';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { CorrectionSheet } from './CorrectionSheet';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 /** Edit and Split out for one utterance. `ordinal` counts from 1, and tells the buttons apart for a screen reader. */
-export function UtteranceActions({ utterance, ordinal, canSplit }) {
+export function UtteranceActions({ utterance, ordinal, canSplit, onEdit }) {
   const navigation = useNavigation();
   const { notes, haptics } = useServices();
-  const [isEditing, setIsEditing] = useState(false);
+  const isLargeText = useIsLargeText();
   const split = useAction(async () => {
     const { id: noteId } = await notes.splitUtterance(utterance.id);
     haptics.trigger('selection');
@@ -26,16 +25,20 @@ export function UtteranceActions({ utterance, ordinal, canSplit }) {
       },
     });
   });
+  const editProps = {
+    icon: Pencil,
+    color: 'textSecondary',
+    accessibilityLabel: `Edit sentence ${ordinal}`,
+    onPress: onEdit,
+  };
 
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon={Pencil}
-        iconSize={15}
-        color="textSecondary"
-        accessibilityLabel={`Edit sentence ${ordinal}`}
-        onPress={() => setIsEditing(true)}
-      />
+    <View style={isLargeText ? styles.belowText : styles.besideTime}>
+      {isLargeText ? (
+        <LinkButton label="Edit" {...editProps} />
+      ) : (
+        <IconButton iconSize={15} {...editProps} />
+      )}
       <LinkButton
         label="Split out"
         accessibilityLabel={`Split out sentence ${ordinal}`}
@@ -43,14 +46,12 @@ export function UtteranceActions({ utterance, ordinal, canSplit }) {
         isDisabled={!canSplit}
         onPress={split.run}
       />
-      {isEditing && (
-        <CorrectionSheet
-          utterance={utterance}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  // The time may extend into the empty edge of the pencil's touch target.
+  besideTime: { flexDirection: 'row', marginLeft: -10 },
+  belowText: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
+});

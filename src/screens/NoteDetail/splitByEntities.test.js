@@ -26,7 +26,7 @@ test.each([
 
   expect(
     segments
-      .map(({ text, isEntity }) => (isEntity ? `[${text}]` : text))
+      .map(({ text, entityType }) => (entityType ? `[${text}]` : text))
       .join(''),
   ).toBe(expected);
 });

@@ -15,7 +15,7 @@ export function useDeviceAction(action, options) {
     }
     showToast(error.message, {
       isError: true,
-      action: { label: 'Open settings', onPress: openSettings.run },
+      action: { label: 'Open Settings', onPress: openSettings.run },
     });
   }
 

@@ -11,7 +11,8 @@ import { useDeviceAction } from './useDeviceAction';
 /**
  * Adds photos to `note`. `openMenu` offers the camera and the library, or says that the note is full.
  *
- * @returns {{openMenu: () => void, menuProps: ?object}} `menuProps` are for a `MenuSheet`, while it is open.
+ * @returns {{openMenu: () => void, menuProps: ?object, isAdding: boolean}}
+ *   `menuProps` are for a `MenuSheet`, while it is open.
  */
 export function usePhotoPicker(note) {
   const { photos } = useServices();
@@ -50,5 +51,9 @@ export function usePhotoPicker(note) {
     ],
     onClose: () => setIsMenuOpen(false),
   };
-  return { openMenu, menuProps: isMenuOpen ? menuProps : null };
+  return {
+    openMenu,
+    menuProps: isMenuOpen ? menuProps : null,
+    isAdding: add.isRunning,
+  };
 }

@@ -4,15 +4,19 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppLogo } from '../../components/AppLogo';
 import { AccentTitle } from '../../components/common/AccentTitle';
 import { AppText } from '../../components/common/AppText';
 import { Screen } from '../../components/common/Screen';
 import { useVoiceModel } from '../../components/voiceModel/useVoiceModel';
+import { VoiceModelProgressCard } from '../../components/voiceModel/VoiceModelProgressCard';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { CARD_GAP, SCREEN_MARGIN } from '../../theme/layout';
 import { CaptureIllustration } from './CaptureIllustration';
-import { FirstRunFooter } from './FirstRunFooter';
+import { ModelProblemCard } from './ModelProblemCard';
 import { PrivacySummary } from './PrivacySummary';
+import { StartButton } from './StartButton';
 
 /** On a shorter screen, each of these parts would push the privacy summary out of view. */
 const MIN_HEIGHT_POINTS = { illustration: 780, subtitle: 620 };
@@ -22,8 +26,7 @@ export function FirstRunScreen() {
   const isLargeText = useIsLargeText();
   const { height } = useWindowDimensions();
   const hasProblem = model.status === 'error' || model.status === 'absent';
-  // With large text the footer could fill the screen, so it scrolls with the rest.
-  const footer = <FirstRunFooter model={model} hasProblem={hasProblem} />;
+  const marginBottom = Math.max(useSafeAreaInsets().bottom + 8, SCREEN_MARGIN);
 
   return (
     <Screen>
@@ -49,16 +52,22 @@ export function FirstRunScreen() {
               </AppText>
             )}
           </View>
-          {height >= MIN_HEIGHT_POINTS.illustration && (
+          {height >= MIN_HEIGHT_POINTS.illustration && !isLargeText && (
             <CaptureIllustration isMuted={hasProblem} />
           )}
           <View style={styles.privacy}>
             <PrivacySummary />
           </View>
         </View>
-        {isLargeText && footer}
+        <View style={styles.model}>
+          {hasProblem ? (
+            <ModelProblemCard model={model} />
+          ) : (
+            <VoiceModelProgressCard model={model} />
+          )}
+        </View>
       </ScrollView>
-      {!isLargeText && footer}
+      <StartButton model={model} style={[styles.start, { marginBottom }]} />
     </Screen>
   );
 }
@@ -74,4 +83,6 @@ const styles = StyleSheet.create({
     marginBottom: 16,
   },
   privacy: { flexGrow: 1, justifyContent: 'center', paddingVertical: 16 },
+  model: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP / 2 },
+  start: { marginHorizontal: SCREEN_MARGIN, marginTop: CARD_GAP / 2 },
 });

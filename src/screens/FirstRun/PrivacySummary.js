@@ -49,6 +49,6 @@ function PrivacyRow({ icon, text }) {
 
 const styles = StyleSheet.create({
   list: { gap: 12 },
-  row: { flexDirection: 'row', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1 },
 });

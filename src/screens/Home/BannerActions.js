@@ -4,15 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export function BannerActions({ filing, onMove, onDismiss }) {
   const navigation = useNavigation();
   const { notes } = useServices();
   const undoMerge = useAction(() => notes.undoMerge(filing.utterance.id));
+  const isLargeText = useIsLargeText();
+  const isMerged = filing.status === 'merged';
   const buttonProps = {
     variant: 'banner',
     size: 'small',
-    style: styles.button,
+    style: [styles.button, isMerged && styles.narrow],
   };
 
   function openNote() {
@@ -22,12 +25,14 @@ export function BannerActions({ filing, onMove, onDismiss }) {
 
   return (
     <View style={styles.row}>
-      {filing.status === 'merged' && (
+      {isMerged && (
         <Button
-          label="Undo merge"
-          icon={Undo2}
-          onPress={undoMerge.run}
           {...buttonProps}
+          accessibilityLabel="Undo merge"
+          label={isLargeText ? 'Undo' : 'Undo merge'}
+          icon={isLargeText ? undefined : Undo2}
+          onPress={undoMerge.run}
+          style={[buttonProps.style, styles.undo]}
         />
       )}
       <Button label="Move" onPress={onMove} {...buttonProps} />
@@ -41,8 +46,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: 8,
   },
   button: { flexGrow: 1 },
+  narrow: { paddingHorizontal: 6 },
+  undo: { flexShrink: 1 },
 });

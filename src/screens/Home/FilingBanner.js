@@ -1,14 +1,8 @@
-import Layers from 'lucide-react-native/icons/layers';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { AppText } from '../../components/common/AppText';
-import { IconBadge } from '../../components/common/IconBadge';
 import { IconButton } from '../../components/common/IconButton';
 import { MoveSheet } from '../../components/notebook/MoveSheet';
-import { NOTEBOOK_ICONS } from '../../components/notebook/notebookIcons';
 import { useNow } from '../../context/NowContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsScreenReaderEnabled } from '../../hooks/useIsScreenReaderEnabled';
@@ -16,11 +10,10 @@ import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme/layout';
 import { BannerActions } from './BannerActions';
 import { BannerCountdown } from './BannerCountdown';
+import { BannerSummary } from './BannerSummary';
 import { describeFiling } from './describeFiling';
 import { useBannerEntrance } from './useBannerEntrance';
 import { useFilingFeedback } from './useFilingFeedback';
-
-const ICON_BY_STATUS = { organizing: Sparkles, merged: Layers };
 
 /** Says where a capture went. It leaves by itself, except while a screen reader is on. */
 export function FilingBanner({ filing, onDismiss }) {
@@ -29,52 +22,35 @@ export function FilingBanner({ filing, onDismiss }) {
   const entranceStyle = useBannerEntrance();
   const [isMoving, setIsMoving] = useState(false);
   const { status, note } = filing;
-  const { title, details } = describeFiling(filing, {
+  const description = describeFiling(filing, {
     formatter: useFormatter(),
     now: useNow(),
   });
   const isCountingDown =
     status !== 'organizing' && !isMoving && !isScreenReaderEnabled;
 
-  useFilingFeedback(status, [title, ...details].join('. '));
+  useFilingFeedback(status, description);
 
   return (
     <Animated.View style={[styles.banner, entranceStyle]}>
-      <View style={styles.summary}>
-        <IconBadge
-          icon={ICON_BY_STATUS[status] ?? NOTEBOOK_ICONS[note.notebook.icon]}
-          hue={note.notebook.hue}
-        />
-        <View style={styles.text}>
-          <AppText variant="cardTitle" color="onBanner" numberOfLines={2}>
-            {title}
-          </AppText>
-          {details.map(detail => (
-            <AppText
-              key={detail}
-              variant="footnote"
-              color="onBanner"
-              numberOfLines={3}
-            >
-              {detail}
-            </AppText>
-          ))}
-        </View>
-      </View>
+      <BannerSummary filing={filing} description={description}>
+        {isScreenReaderEnabled && (
+          <IconButton
+            icon={X}
+            color="onBanner"
+            accessibilityLabel="Dismiss"
+            onPress={onDismiss}
+          />
+        )}
+      </BannerSummary>
       <BannerActions
         filing={filing}
         onMove={() => setIsMoving(true)}
         onDismiss={onDismiss}
       />
-      {isScreenReaderEnabled && (
-        <IconButton
-          icon={X}
-          color="onBanner"
-          accessibilityLabel="Dismiss"
-          onPress={onDismiss}
-        />
+      {isCountingDown && (
+        <BannerCountdown key={description.title} onFinish={onDismiss} />
       )}
-      {isCountingDown && <BannerCountdown key={title} onFinish={onDismiss} />}
       {isMoving && <MoveSheet note={note} onClose={() => setIsMoving(false)} />}
     </Animated.View>
   );
@@ -96,12 +72,4 @@ const buildStyles = ({ colors, shadows }) => ({
     boxShadow: shadows.overlay,
     overflow: 'hidden',
   },
-  summary: {
-    flexGrow: 100,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-  },
-  text: { flexShrink: 1 },
 });

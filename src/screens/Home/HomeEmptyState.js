@@ -1,40 +1,44 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
+import { InfoCard } from '../../components/common/InfoCard';
 import { StaticWaveform } from '../../components/common/StaticWaveform';
-import { NotebookBadge } from '../../components/notebook/NotebookBadge';
+import { NOTEBOOK_ICONS } from '../../components/notebook/notebookIcons';
 import { BUILT_IN_NOTEBOOKS } from '../../constants/notebooks';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const WAVEFORM_HEIGHTS = [10, 22, 38, 28, 52, 34, 20, 30, 12];
 
+function createExample(notebookId, phrase, outcome) {
+  const { icon, hue } = BUILT_IN_NOTEBOOKS.find(({ id }) => id === notebookId);
+  return {
+    icon: NOTEBOOK_ICONS[icon],
+    hue,
+    title: `“${phrase}”`,
+    detail: outcome,
+  };
+}
+
 const EXAMPLES = [
-  {
-    notebookId: 'shopping',
-    phrase: 'Buy milk, eggs and bread',
-    outcome: 'Starts a list in Shopping',
-  },
-  {
-    notebookId: 'repairs',
-    phrase: 'Call the plumber tomorrow at 3',
-    outcome: 'Sets a reminder',
-  },
-  {
-    notebookId: 'expenses',
-    phrase: 'Taxi, 45 dollars',
-    outcome: 'Adds to your Expenses total',
-  },
-  {
-    notebookId: 'ideas',
-    phrase: 'Idea: a tool library for our street',
-    outcome: 'Goes to Ideas',
-  },
+  createExample(
+    'shopping',
+    'Buy milk, eggs and bread',
+    'Starts a list in Shopping',
+  ),
+  createExample('repairs', 'Call the plumber tomorrow at 3', 'Sets a reminder'),
+  createExample('expenses', 'Taxi, 45 dollars', 'Adds to your Expenses total'),
+  createExample(
+    'ideas',
+    'Idea: a tool library for our street',
+    'Goes to Ideas',
+  ),
 ];
 
 export function HomeEmptyState({ style }) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={style}>
-      <View style={styles.introduction}>
-        <StaticWaveform heights={WAVEFORM_HEIGHTS} />
+      <View style={[styles.introduction, !isLargeText && styles.illustrated]}>
+        {!isLargeText && <StaticWaveform heights={WAVEFORM_HEIGHTS} />}
         <AppText
           variant="title2"
           align="center"
@@ -47,21 +51,7 @@ export function HomeEmptyState({ style }) {
           Hold the button and try one of these.
         </AppText>
       </View>
-      <Card dividerInset={66}>
-        {EXAMPLES.map(({ notebookId, phrase, outcome }) => (
-          <View key={notebookId} accessible style={styles.example}>
-            <NotebookBadge
-              notebook={BUILT_IN_NOTEBOOKS.find(({ id }) => id === notebookId)}
-            />
-            <View style={styles.exampleText}>
-              <AppText variant="label">{`“${phrase}”`}</AppText>
-              <AppText variant="footnote" color="textSecondary">
-                {outcome}
-              </AppText>
-            </View>
-          </View>
-        ))}
-      </Card>
+      <InfoCard rows={EXAMPLES} rowStyle={styles.example} />
     </View>
   );
 }
@@ -70,10 +60,9 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: 8,
-    paddingTop: 34,
     paddingBottom: 28,
   },
+  illustrated: { paddingTop: 34 },
   title: { marginTop: 10 },
-  example: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 16 },
-  exampleText: { flex: 1 },
+  example: { paddingVertical: 16 },
 });

@@ -16,7 +16,7 @@ function getPartOfDay(now) {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-export function HomeHeader() {
+export function HomeHeader({ hasDivider }) {
   const navigation = useNavigation();
   const now = useNow();
   const { formatLongWeekdayDate } = useFormatter();
@@ -25,6 +25,7 @@ export function HomeHeader() {
       overline={formatLongWeekdayDate(now)}
       title="Good"
       accent={getPartOfDay(now)}
+      hasDivider={hasDivider}
       style={styles.header}
     >
       <IconButton

@@ -4,10 +4,10 @@ import { CaptureBar } from '../../components/capture/CaptureBar';
 import { QuickTypeSheet } from '../../components/capture/QuickTypeSheet';
 import { BottomFade } from '../../components/common/BottomFade';
 import { Screen } from '../../components/common/Screen';
-import { useFiling } from '../../hooks/useFiling';
 import { FilingBanner } from './FilingBanner';
 import { HomeHeader } from './HomeHeader';
 import { NoteGrid } from './NoteGrid';
+import { useVisibleFiling } from './useVisibleFiling';
 
 /**
  * Other screens and shortcuts set two route parameters. `isTyping` opens the type
@@ -15,7 +15,9 @@ import { NoteGrid } from './NoteGrid';
  */
 export function HomeScreen({ navigation, route }) {
   const [bannerUtteranceId, setBannerUtteranceId] = useState(null);
-  const filing = useFiling(bannerUtteranceId);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [dockHeight, setDockHeight] = useState(0);
+  const filing = useVisibleFiling(bannerUtteranceId);
 
   function handleCaptured({ utteranceId }) {
     setBannerUtteranceId(utteranceId);
@@ -26,9 +28,16 @@ export function HomeScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <HomeHeader />
-      <NoteGrid highlightedNoteId={filing?.note.id} />
-      <View style={styles.dock}>
+      <HomeHeader hasDivider={isScrolled} />
+      <NoteGrid
+        highlightedNoteId={filing?.note.id}
+        bottomInset={dockHeight}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      />
+      <View
+        style={styles.dock}
+        onLayout={event => setDockHeight(event.nativeEvent.layout.height)}
+      >
         <BottomFade />
         {filing && (
           <FilingBanner

@@ -28,6 +28,16 @@ describe('the note list', () => {
 });
 
 describe('the type sheet', () => {
+  test('its heading takes the screen reader’s focus', async () => {
+    const { screenReader } = await renderApp();
+    const focus = jest.spyOn(screenReader, 'focus');
+
+    await pressControl('Type a note');
+    await waitFor(() => expect(focus).toHaveBeenCalled());
+
+    expect(focus.mock.calls[0][0].props.role).toBe('heading');
+  });
+
   test('an unsaved draft is restored', async () => {
     await renderApp();
     await pressControl('Type a note');

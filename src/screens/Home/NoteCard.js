@@ -10,38 +10,35 @@ import { NoteTitle } from '../../components/note/NoteTitle';
 import { PhotoImage } from '../../components/note/PhotoImage';
 import { ReminderLabel } from '../../components/note/ReminderLabel';
 import { NotebookChip } from '../../components/notebook/NotebookChip';
-import { useNow } from '../../context/NowContext';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme/layout';
 import { sumByCurrency } from '../../utils/sumByCurrency';
 import { ChecklistPreview } from './ChecklistPreview';
 import { getNoteStatus } from './getNoteStatus';
+import { useNoteLabel } from './useNoteLabel';
 
 /** A greater amount does not fit half a small screen at the large size. */
 const MAX_LARGE_AMOUNT_MINOR = 100_000;
 
+/** An amount is large only on a card that has nothing else to show. */
+function getAmountVariant(note, totalMinor) {
+  const isOnlyContent = note.summary === '' && note.checklistItems.length === 0;
+  return isOnlyContent && Math.abs(totalMinor) < MAX_LARGE_AMOUNT_MINOR
+    ? 'title2'
+    : 'cardTitle';
+}
+
 export function NoteCard({ note, isHighlighted }) {
   const styles = useStyles(buildStyles);
   const navigation = useNavigation();
-  const now = useNow();
-  const { formatSignedMoney, formatDayAndTime } = useFormatter();
+  const label = useNoteLabel(note);
   const status = getNoteStatus(note);
   const totals = sumByCurrency(note.moneyEntries);
   const hasChecklist = note.checklistItems.length > 0;
-  const labelParts = [
-    note.title,
-    note.summary,
-    ...totals.map(total => formatSignedMoney(total.totalMinor, total.currency)),
-    note.nextReminderAt &&
-      `Reminder ${formatDayAndTime(note.nextReminderAt, now)}`,
-    status?.label,
-    note.notebook.name,
-  ];
 
   return (
     <Touchable
-      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      accessibilityLabel={label}
       onPress={() => navigation.navigate('NoteDetail', { noteId: note.id })}
       style={[styles.card, isHighlighted && styles.highlighted]}
     >
@@ -55,11 +52,7 @@ export function NoteCard({ note, isHighlighted }) {
             key={currency}
             signedAmountMinor={totalMinor}
             currency={currency}
-            variant={
-              Math.abs(totalMinor) < MAX_LARGE_AMOUNT_MINOR
-                ? 'title2'
-                : 'cardTitle'
-            }
+            variant={getAmountVariant(note, totalMinor)}
           />
         ))}
         {hasChecklist && <ChecklistPreview items={note.checklistItems} />}

@@ -16,12 +16,10 @@ import { NoteCard } from './NoteCard';
 import { TodaySummary } from './TodaySummary';
 import { VoiceModelNotice } from './VoiceModelNotice';
 
-const CAPTURE_BAR_CLEARANCE = 120;
-
 const getNoteKey = note => note.id;
 
-/** All notes, newest first, in two columns below the Today strip. */
-export function NoteGrid({ highlightedNoteId }) {
+/** All notes, newest first, in two columns below the Today strip. `bottomInset` is the height of what floats over it. */
+export function NoteGrid({ highlightedNoteId, bottomInset, onScroll }) {
   const { notes } = useServices();
   const columnCount = useIsLargeText() ? 1 : 2;
   const query = usePagedQuery(['notes'], cursor => notes.listNotes({ cursor }));
@@ -51,11 +49,12 @@ export function NoteGrid({ highlightedNoteId }) {
       )}
       ListHeaderComponent={ListHeader}
       ListEmptyComponent={<HomeEmptyState style={styles.cell} />}
+      onScroll={onScroll}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
     />
   );
 }
@@ -73,7 +72,6 @@ const styles = StyleSheet.create({
   content: {
     paddingHorizontal: SCREEN_MARGIN - CARD_GAP / 2,
     paddingTop: 2,
-    paddingBottom: CAPTURE_BAR_CLEARANCE,
   },
   cell: { paddingHorizontal: CARD_GAP / 2, paddingBottom: CARD_GAP },
   headerCard: { marginHorizontal: CARD_GAP / 2, marginBottom: CARD_GAP },

@@ -8,12 +8,13 @@ const MAX_QUOTE_LENGTH = 80;
  * Words a filing for the banner.
  *
  * @param {import('../../services/capture/loadFiling').Filing} filing
- * @returns {{title: string, details: string[]}}
+ * @returns {{title: string, quote?: string, details: string[]}} `quote` is the sentence that was merged.
  */
 export function describeFiling(filing, { formatter, now }) {
-  const { title, detail } = describeStatus(filing);
+  const { title, quote, detail } = describeStatus(filing);
   return {
     title,
+    quote,
     details: [detail, describeFinding(filing, { formatter, now })].filter(
       Boolean,
     ),
@@ -28,7 +29,7 @@ function describeStatus({ status, note, utterance }) {
     case 'merged':
       return {
         title: `Merged into ‘${note.title}’`,
-        detail: `“${truncateText(collapseWhitespace(utterance.text), MAX_QUOTE_LENGTH)}”`,
+        quote: `“${truncateText(collapseWhitespace(utterance.text), MAX_QUOTE_LENGTH)}”`,
       };
     case 'skipped':
       return { title: savedTitle, detail: 'AI organizing is off' };

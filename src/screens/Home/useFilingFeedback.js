@@ -2,8 +2,9 @@ import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
 
 /** Announces a filing and confirms it with a haptic, unless a recording would pick either up. */
-export function useFilingFeedback(status, announcement) {
+export function useFilingFeedback(status, { title, quote, details }) {
   const { haptics, screenReader, speech } = useServices();
+  const announcement = [title, quote, ...details].filter(Boolean).join('. ');
 
   useEffect(() => {
     if (speech.isIdle()) {

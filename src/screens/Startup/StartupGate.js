@@ -1,11 +1,10 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppLogo } from '../../components/AppLogo';
-import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
 import { useServices } from '../../context/ServicesContext';
+import { FailureScreen } from './FailureScreen';
 
 const FAILURE_MESSAGE =
   'Nothing has been changed or removed. Restart your phone if this keeps happening.';
@@ -34,29 +33,27 @@ export function StartupGate({ children }) {
   if (startup.status === 'ready') {
     return children;
   }
+  if (startup.status === 'failed') {
+    return (
+      <FailureScreen
+        icon={DatabaseZap}
+        title="Your notes didn’t open"
+        message={startup.message}
+        retryLabel="Try again"
+        onRetry={() => setStartup({ status: 'loading' })}
+      />
+    );
+  }
   return (
     <Screen>
-      {startup.status === 'loading' ? (
-        <View
-          accessible
-          role="progressbar"
-          accessibilityLabel="Opening Saykeep"
-          style={[StyleSheet.absoluteFill, styles.loading]}
-        >
-          <AppLogo size={96} />
-        </View>
-      ) : (
-        <EmptyState
-          icon={DatabaseZap}
-          title="Your notes didn’t open"
-          message={startup.message}
-          action={{
-            label: 'Try again',
-            icon: RotateCw,
-            onPress: () => setStartup({ status: 'loading' }),
-          }}
-        />
-      )}
+      <View
+        accessible
+        role="progressbar"
+        accessibilityLabel="Opening Saykeep"
+        style={[StyleSheet.absoluteFill, styles.loading]}
+      >
+        <AppLogo size={96} />
+      </View>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { countCharacters } from '../../../utils/text';
+import { truncateText } from '../../../utils/text';
 
 // Lowercase only: a photo's id names its file, and a file system may ignore case.
 const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -11,21 +11,17 @@ const MAX_TIMESTAMP_MS = 8e15;
 export const createIntegerSchema = (min, max = Number.MAX_SAFE_INTEGER) =>
   z.number().int().min(min).max(max);
 
-/** `maxLength` counts code points, as the app's forms do. */
-export const createTextSchema = ({
-  minLength = 0,
-  maxLength = Infinity,
-} = {}) =>
-  z
-    .string()
-    .min(minLength)
-    .refine(
-      text =>
-        !UNSTORABLE_CHARACTER.test(text) &&
-        (text.length <= maxLength || countCharacters(text) <= maxLength),
-    );
+export const textSchema = z
+  .string()
+  .refine(text => !UNSTORABLE_CHARACTER.test(text));
+export const requiredTextSchema = textSchema.refine(text => text.trim() !== '');
 
-export const textSchema = createTextSchema();
+/** Text over `maxLength` is shortened, because one long title must not cost the user a whole backup. */
+export const limitLength = (schema, maxLength) =>
+  schema.transform(text =>
+    text.length > maxLength ? truncateText(text, maxLength) : text,
+  );
+
 export const idSchema = z.string().regex(UUID);
 export const timestampSchema = createIntegerSchema(
   -MAX_TIMESTAMP_MS,

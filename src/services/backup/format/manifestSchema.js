@@ -8,8 +8,9 @@ import { sanitizeLine } from '../../../utils/text';
 import { settingsSchema } from '../../settings/createSettingsService';
 import {
   createIntegerSchema,
-  createTextSchema,
   idSchema,
+  limitLength,
+  requiredTextSchema,
   textSchema,
   timestampSchema,
 } from './fieldSchemas';
@@ -26,11 +27,10 @@ export const preferencesSchema = settingsSchema.pick({
 
 const notebookSchema = z.strictObject({
   id: idSchema,
-  name: textSchema
-    .transform(sanitizeLine)
-    .pipe(
-      createTextSchema({ minLength: 1, maxLength: MAX_NOTEBOOK_NAME_LENGTH }),
-    ),
+  name: limitLength(
+    requiredTextSchema.transform(sanitizeLine),
+    MAX_NOTEBOOK_NAME_LENGTH,
+  ),
   icon: z.enum(CUSTOM_NOTEBOOK_ICONS),
   hue: z.enum(CUSTOM_NOTEBOOK_HUES),
   sortOrder: createIntegerSchema(0),

@@ -13,22 +13,20 @@ import { getPhotoFilePath } from '../../photos/photoStorage';
 import { settingsSchema } from '../../settings/createSettingsService';
 import {
   createIntegerSchema,
-  createTextSchema,
   idSchema,
+  limitLength,
+  requiredTextSchema,
   textSchema,
   timestampSchema,
 } from './fieldSchemas';
 
-const titleSchema = createTextSchema({
-  minLength: 1,
-  maxLength: MAX_TITLE_LENGTH,
-});
-const summarySchema = createTextSchema({ maxLength: MAX_SUMMARY_LENGTH });
+const titleSchema = limitLength(requiredTextSchema, MAX_TITLE_LENGTH);
+const summarySchema = limitLength(textSchema, MAX_SUMMARY_LENGTH);
 
 const utteranceSchema = z
   .strictObject({
     id: idSchema,
-    text: createTextSchema({ minLength: 1 }),
+    text: requiredTextSchema,
     source: z.enum(['voice', 'keyboard']),
     capturedAt: timestampSchema,
     mergedFromNoteId: idSchema.nullable(),
@@ -106,12 +104,12 @@ const moneyEntrySchema = derivedRowSchema.extend({
   amountMinor: createIntegerSchema(MIN_AMOUNT_MINOR, MAX_AMOUNT_MINOR),
   sign: z.union([z.literal(-1), z.literal(1)]),
   currency: settingsSchema.shape.currency,
-  label: createTextSchema({ maxLength: MAX_MONEY_LABEL_LENGTH }),
+  label: limitLength(textSchema, MAX_MONEY_LABEL_LENGTH),
   at: timestampSchema,
 });
 
 const checklistItemSchema = derivedRowSchema.extend({
-  text: createTextSchema({ maxLength: MAX_CHECKLIST_ITEM_LENGTH }),
+  text: limitLength(textSchema, MAX_CHECKLIST_ITEM_LENGTH),
   isChecked: z.boolean(),
   isSuperseded: z.boolean(),
 });

@@ -198,7 +198,7 @@ describe('is refused with the cause, and nothing changes:', () => {
     ['backup.json', 'notebooks[0].name', ' '],
     ['backup.json', 'preferences.defaultReminderHour', 24],
     ['notes/1.json', 'notes[0].id', '1'],
-    ['notes/1.json', 'notes[0].title', 'x'.repeat(81)],
+    ['notes/1.json', 'notes[0].title', ''],
     ['notes/1.json', 'notes[0].title', undefined],
     ['notes/1.json', 'notes[0].aiStatus', 'pending'],
     ['notes/1.json', 'notes[0].createdAt', 9e15],

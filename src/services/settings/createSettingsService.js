@@ -46,7 +46,12 @@ export function createSettingsService({ keyValueStore, locale, config }) {
   /** Rejects when the settings are unreadable: the defaults could switch AI back on. */
   async function load() {
     const stored = JSON.parse(await keyValueStore.getItem(STORAGE_KEY));
-    store.setState(settingsSchema.parse({ ...store.getState(), ...stored }));
+    if (stored === null) {
+      // Stores the defaults, so that the currency does not follow a later change of region.
+      await update({});
+    } else {
+      store.setState(settingsSchema.parse({ ...store.getState(), ...stored }));
+    }
   }
 
   return { store, get: store.getState, update, load };

@@ -11,6 +11,15 @@ test('the currency starts from the phone’s region', async () => {
   expect(settings.get().currency).toBe('GBP');
 });
 
+test('the currency stays when the phone’s region changes', async () => {
+  const services = await createTestServices({ region: { currency: 'GBP' } });
+  services.locale.updateRegion({ currency: 'EUR' });
+
+  const { settings } = await restartServices(services);
+
+  expect(settings.get().currency).toBe('GBP');
+});
+
 test('a change survives a restart', async () => {
   const services = await createTestServices();
   await services.settings.update({ defaultReminderHour: 7 });

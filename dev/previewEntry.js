@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { registerApp } from '../src/registerApp';
 import { createDevConfig } from './createDevConfig';
+import { blurClickedControl } from './preview/blurClickedControl';
 import { loadPreviewAdapters } from './preview/loadPreviewAdapters';
 import { renderPanel } from './preview/renderPanel';
 import { loadSampleNotes } from './sampleData/loadSampleNotes';
@@ -20,10 +21,10 @@ async function startApp() {
   };
   await window.prepareSaykeep?.();
 
-  renderPanel(document.getElementById('panel'), services);
-  AppRegistry.runApplication(appName, {
-    rootTag: document.getElementById('phone'),
-  });
+  renderPanel(services);
+  const rootTag = document.getElementById('phone');
+  rootTag.addEventListener('focusin', blurClickedControl);
+  AppRegistry.runApplication(appName, { rootTag });
 }
 
 startApp();

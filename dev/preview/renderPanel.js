@@ -1,7 +1,9 @@
+import { createDataControls } from './controls/createDataControls';
 import { createDeviceControls } from './controls/createDeviceControls';
 import { createOrganizerControls } from './controls/createOrganizerControls';
 import { createPhotoControls } from './controls/createPhotoControls';
 import { createReminderControls } from './controls/createReminderControls';
+import { createShortcutControls } from './controls/createShortcutControls';
 import { createSpeechControls } from './controls/createSpeechControls';
 import { createVoiceModelControls } from './controls/createVoiceModelControls';
 
@@ -13,8 +15,10 @@ import { createVoiceModelControls } from './controls/createVoiceModelControls';
  */
 
 const SECTIONS = {
+  Data: createDataControls,
   Speech: createSpeechControls,
   Phone: createDeviceControls,
+  Shortcuts: createShortcutControls,
   Reminders: createReminderControls,
   Photos: createPhotoControls,
   'Voice model': createVoiceModelControls,
@@ -53,32 +57,48 @@ function createInput({ value, options, apply }) {
       });
 }
 
+function addLogEntry({ name, value = '' }) {
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
+  document
+    .getElementById('log')
+    .prepend(createElement('li', {}, createElement('code', {}, name), text));
+}
+
+/** A button that is disabled while `apply` runs, and logs its failure. */
+function createButton({ label, apply }) {
+  async function handleClick({ target: button }) {
+    button.disabled = true;
+    try {
+      await apply();
+    } catch (error) {
+      addLogEntry({ name: label, value: error.message });
+    }
+    button.disabled = false;
+  }
+  return createElement('button', { onclick: handleClick }, label);
+}
+
 function createControl(control) {
   const isButton = control.value === undefined && control.options === undefined;
   return isButton
-    ? createElement('button', { onclick: () => control.apply() }, control.label)
+    ? createButton(control)
     : createElement('label', {}, control.label, createInput(control));
 }
 
-/** Fills `container` with controls for the fake phone, and a log of the calls that would leave the app. */
-export function renderPanel(container, services) {
-  for (const [title, createControls] of Object.entries(SECTIONS)) {
-    container.append(
+/** Fills the page's panel with controls for the fake phone, and logs the calls that would leave the app. */
+export function renderPanel(services) {
+  const sections = Object.entries(SECTIONS).map(([title, createControls]) =>
+    createElement(
+      'section',
+      {},
       createElement('h2', {}, title),
       ...createControls(services).map(createControl),
-    );
-  }
-  const log = createElement('ol');
-  container.append(createElement('h2', {}, 'Calls to the phone'), log);
-  services.deviceLog.onCall(({ name, value }) => {
-    if (!UNLISTED_CALLS.includes(name)) {
-      log.prepend(
-        createElement(
-          'li',
-          {},
-          `${name}: ${typeof value === 'string' ? value : JSON.stringify(value)}`,
-        ),
-      );
+    ),
+  );
+  document.getElementById('sections').append(...sections);
+  services.deviceLog.onCall(call => {
+    if (!UNLISTED_CALLS.includes(call.name)) {
+      addLogEntry(call);
     }
   });
 }

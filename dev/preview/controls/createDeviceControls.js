@@ -1,19 +1,17 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { loadSampleNotes } from '../../sampleData/loadSampleNotes';
-
-const SHORTCUT_URLS = {
-  'New voice note': 'saykeep://record',
-  'Type a note': 'saykeep://type',
-  'Driving mode': 'saykeep://driving',
-};
 
 /** @returns {import('../renderPanel').Control[]} */
-export function createDeviceControls(services) {
-  const { clock, appState, connectivity, linking, screenReader, writeFaults } =
-    services;
-
+export function createDeviceControls({
+  appState,
+  clock,
+  connectivity,
+  deviceLog,
+  screenReader,
+  writeFaults,
+}) {
   function advanceClock(durationMs) {
     clock.advanceTime(durationMs);
+    deviceLog.record('clock', new Date(clock.now()).toLocaleString());
     appState.setState('active');
   }
 
@@ -25,12 +23,7 @@ export function createDeviceControls(services) {
       value: false,
       apply: isFull => (isFull ? writeFaults.fillDisk() : writeFaults.clear()),
     },
-    { label: 'Load sample notes', apply: () => loadSampleNotes(services) },
     { label: '+1 hour', apply: () => advanceClock(millisecondsInHour) },
     { label: '+1 day', apply: () => advanceClock(millisecondsInDay) },
-    ...Object.entries(SHORTCUT_URLS).map(([name, url]) => ({
-      label: `Shortcut: ${name}`,
-      apply: () => linking.receiveUrl(url),
-    })),
   ];
 }

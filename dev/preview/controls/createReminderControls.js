@@ -1,6 +1,10 @@
 const DELIVERY_INTERVAL_MS = 1000;
 
-const ACTION_LABELS = { press: 'Open', done: 'Done', snooze: 'Snooze' };
+const ACTION_LABELS = {
+  press: 'Tap notification',
+  done: 'Done',
+  snooze: 'Snooze',
+};
 
 /**
  * Also starts delivering due notifications to the panel's log.
@@ -23,16 +27,19 @@ export function createReminderControls({ notifier, appState }) {
 
   async function pressLatestNotification(type) {
     const notification = (await notifier.listDelivered()).at(-1);
-    if (notification) {
-      await notifier.pressNotification(notification.id, type);
+    if (!notification) {
+      throw new Error(
+        'No notification has been delivered. Set a reminder and advance the clock.',
+      );
     }
+    await notifier.pressNotification(notification.id, type);
   }
 
   return [
     createSystemSetting('Notifications allowed', notifier.setAllowed),
     createSystemSetting('Exact alarms allowed', notifier.setExactAlarmsAllowed),
     ...Object.entries(ACTION_LABELS).map(([type, label]) => ({
-      label: `Notification: ${label}`,
+      label,
       apply: () => pressLatestNotification(type),
     })),
   ];

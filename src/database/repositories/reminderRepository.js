@@ -8,8 +8,7 @@ import { createPage, createPlaceholders } from '../sql';
 /**
  * @typedef {object} Reminder
  * @property {number} dueAt For a repeating reminder, its current occurrence.
- * @property {number} originalDueAt The time as first said. It identifies duplicates after a
- *   snooze or edit. A hand-added reminder was never said, so there it follows `dueAt`.
+ * @property {number} originalDueAt The time as first said or picked, which no snooze or edit changes.
  * @property {?object} repeatRule See `utils/repeatRule`.
  * @property {'scheduled'|'fired'|'done'|'snoozed'|'cancelled'} state
  * @property {boolean} isReschedule It was said as the replacement of an earlier time.

@@ -1,5 +1,6 @@
 import { createTestServices } from '../../../test/helpers/createTestServices';
 import { createNote } from '../../../test/helpers/notes';
+import { listDueTimes } from '../../../test/helpers/reminders';
 
 const createServicesWithAiOff = () =>
   createTestServices({ settings: { aiEnabled: false } });
@@ -93,6 +94,32 @@ describe('setNoteDone', () => {
 
     expect((await notes.getNote(noteId)).reminders).toMatchObject([
       { state: 'scheduled' },
+    ]);
+  });
+
+  test('reopening a note keeps the snooze of a repeating reminder', async () => {
+    const services = await createServicesWithAiOff();
+    const note = await createNote(services, ['Pills every day at 11am']);
+    await services.reminders.snoozeReminder(note.reminders[0].id, 'hour');
+    await services.notes.setNoteDone(note.id, true);
+
+    await services.notes.setNoteDone(note.id, false);
+    await services.reminders.syncNotifications();
+
+    expect(await listDueTimes(services)).toEqual(['2027-01-13T12:00']);
+  });
+
+  test('a replaced time stays hidden in a done note', async () => {
+    const services = await createServicesWithAiOff();
+    const note = await createNote(services, [
+      'Vet tomorrow at 3pm',
+      'Vet moved to Friday at 9am',
+    ]);
+
+    await services.notes.setNoteDone(note.id, true);
+
+    expect((await services.notes.getNote(note.id)).reminders).toMatchObject([
+      { dueAt: Date.parse('2027-01-15T09:00') },
     ]);
   });
 

@@ -1,3 +1,4 @@
+import { groupBy } from '../../utils/collections';
 import { isUnfinishedReminder } from '../../utils/reminderState';
 
 /** Checklist items with equal keys are the same item. */
@@ -5,39 +6,61 @@ export function getChecklistItemKey(item) {
   return item.text.toLowerCase().replace(/s$/, '');
 }
 
-/** Reminders with equal keys are the same reminder. */
-export function getReminderKey({ repeatRule, originalDueAt }) {
-  return repeatRule ? JSON.stringify(repeatRule) : originalDueAt;
+/** Reminders with equal keys alert at the same times. */
+export function getScheduleKey({ repeatRule, dueAt }) {
+  return JSON.stringify(repeatRule ?? dueAt);
 }
 
 /**
- * Keeps the last of the rows that share a key. The last one wins so that saying
- * something again revives it after the earlier row was ticked or removed.
+ * The state is part of the key, so that a done or removed reminder never hides an open one,
+ * and so that a single reminder that is snoozed onto another can be moved back alone.
  */
-function removeDuplicates(rows, getKey) {
-  const lastRowByKey = new Map(rows.map(row => [getKey(row), row]));
-  return rows.filter(row => lastRowByKey.get(getKey(row)) === row);
+function getDuplicateKey(reminder) {
+  const { state, repeatRule } = reminder;
+  const isOnSchedule =
+    state === 'fired' || (state === 'snoozed' && repeatRule !== null);
+  return `${isOnSchedule ? 'scheduled' : state} ${getScheduleKey(reminder)}`;
 }
 
-/** Of the unfinished reminders from other utterances, a new time replaces the nearest. */
-function findReplacedReminder(earlierReminders, replacement) {
-  const getDistance = reminder =>
-    Math.abs(reminder.originalDueAt - replacement.originalDueAt);
-  return earlierReminders
-    .filter(isUnfinishedReminder)
-    .filter(reminder => reminder.utteranceId !== replacement.utteranceId)
+function canReplace(replacement, reminder) {
+  const wereCompletedTogether =
+    reminder.isDoneWithNote && replacement.isDoneWithNote;
+  return (
+    replacement.isReschedule &&
+    replacement.utteranceId !== reminder.utteranceId &&
+    (isUnfinishedReminder(reminder) || wereCompletedTogether)
+  );
+}
+
+/** A new time replaces the nearest reminder. `originalDueAt` keeps a snooze or edit from changing which. */
+function findReplacedGroup(groups, replacement) {
+  const getDistance = group =>
+    Math.abs(group.at(-1).originalDueAt - replacement.originalDueAt);
+  return groups
+    .filter(group => canReplace(replacement, group.at(-1)))
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 
-function selectCurrentReminders(reminders) {
-  let current = [];
+/**
+ * Groups a note's duplicate reminders, and leaves out those that a new time replaced.
+ *
+ * @param {object[]} reminders Oldest first.
+ * @returns {object[][]} The last reminder of each group is the one that the user sees.
+ */
+export function groupCurrentReminders(reminders) {
+  const groupsByKey = new Map();
   for (const reminder of reminders) {
-    const replaced =
-      reminder.isReschedule && findReplacedReminder(current, reminder);
-    const remaining = current.filter(earlier => earlier !== replaced);
-    current = removeDuplicates([...remaining, reminder], getReminderKey);
+    const replacedGroup = findReplacedGroup(
+      [...groupsByKey.values()],
+      reminder,
+    );
+    if (replacedGroup) {
+      groupsByKey.delete(getDuplicateKey(replacedGroup[0]));
+    }
+    const key = getDuplicateKey(reminder);
+    groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), reminder]);
   }
-  return current;
+  return [...groupsByKey.values()];
 }
 
 /**
@@ -48,10 +71,12 @@ function selectCurrentReminders(reminders) {
  * @returns {Set<string>} Ids of the superseded rows.
  */
 export function findSupersededIds({ reminders, checklistItems }) {
-  const currentRows = new Set([
-    ...selectCurrentReminders(reminders),
-    ...removeDuplicates(checklistItems, getChecklistItemKey),
-  ]);
+  const groups = [
+    ...groupCurrentReminders(reminders),
+    ...groupBy(checklistItems, getChecklistItemKey).values(),
+  ];
+  // The last row wins, so that saying an item again unchecks it.
+  const currentRows = new Set(groups.map(group => group.at(-1)));
   const supersededRows = [...reminders, ...checklistItems].filter(
     row => !currentRows.has(row),
   );

@@ -1,10 +1,11 @@
 import { findSupersededIds } from './supersededRows';
 
-function createReminder(id, originalDueAt, fields) {
+function createReminder(id, dueAt, fields) {
   return {
     id,
     utteranceId: id,
-    originalDueAt,
+    dueAt,
+    originalDueAt: dueAt,
     state: 'scheduled',
     repeatRule: null,
     ...fields,

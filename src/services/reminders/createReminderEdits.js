@@ -1,7 +1,7 @@
 import { reminderRepository } from '../../database/repositories/reminderRepository';
 import { editNote, editNoteRow } from '../notes/editNote';
 import { createUserRow } from '../notes/parsedRows';
-import { insertReminder, moveReminder } from './duplicateReminders';
+import { updateWithDuplicates } from './duplicateReminders';
 import { getSnoozedSchedule } from './getSnoozedSchedule';
 import { getFollowingOccurrence } from './occurrences';
 import { validateSchedule } from './validateSchedule';
@@ -10,8 +10,17 @@ import { validateSchedule } from './validateSchedule';
 export function createReminderEdits(dependencies) {
   const { clock } = dependencies;
 
-  const editReminder = (id, edit) =>
-    editNoteRow(dependencies, { repository: reminderRepository, id }, edit);
+  /** Commits the columns that `getChanges(reminder, transaction)` returns. */
+  function changeReminder(id, getChanges) {
+    const row = { repository: reminderRepository, id };
+    return editNoteRow(dependencies, row, async (transaction, reminder) => {
+      const changes = await getChanges(reminder, transaction);
+      await updateWithDuplicates(transaction, reminder, {
+        ...changes,
+        isDoneWithNote: false,
+      });
+    });
+  }
 
   function addReminder(noteId, input) {
     return editNote(dependencies, noteId, async transaction => {
@@ -22,58 +31,59 @@ export function createReminderEdits(dependencies) {
       );
       const schedule = validateSchedule(input, { now, otherReminders });
       const values = { ...schedule, originalDueAt: schedule.dueAt };
-      await insertReminder(transaction, createUserRow({ noteId, now }, values));
+      await reminderRepository.insert(
+        transaction,
+        createUserRow({ noteId, now }, values),
+      );
     });
   }
 
   function updateReminder(id, input) {
-    return editReminder(id, async (transaction, reminder) => {
+    return changeReminder(id, async (reminder, transaction) => {
+      const now = clock.now();
       const reminders = await reminderRepository.listByNote(
         transaction,
         reminder.noteId,
       );
       const schedule = validateSchedule(input, {
-        now: clock.now(),
+        now,
         otherReminders: reminders.filter(other => other.id !== id),
         previousRule: reminder.repeatRule,
       });
-      await moveReminder(transaction, reminder, schedule);
+      // A reopened reminder counts as new, so that no earlier rescheduling words replace it.
+      return reminder.state === 'done'
+        ? { ...schedule, createdAt: now }
+        : schedule;
     });
   }
 
-  /** The row stays, cancelled, so that the reminders it superseded stay hidden. */
+  /** The row stays, cancelled, so that the reminder it replaced stays hidden. */
   function removeReminder(id) {
-    return editReminder(id, transaction =>
-      reminderRepository.update(transaction, id, { state: 'cancelled' }),
-    );
+    return changeReminder(id, () => ({ state: 'cancelled' }));
   }
 
   /** A repeating reminder stays open and moves to its next occurrence. */
   function completeReminder(id) {
-    return editReminder(id, (transaction, reminder) => {
-      const changes = reminder.repeatRule
+    return changeReminder(id, reminder =>
+      reminder.repeatRule
         ? {
             state: 'scheduled',
             dueAt: getFollowingOccurrence(reminder, clock.now()),
           }
-        : { state: 'done' };
-      return reminderRepository.update(transaction, id, changes);
-    });
+        : { state: 'done' },
+    );
   }
 
   /** @param {'hour'|'tomorrow'} duration */
   function snoozeReminder(id, duration) {
-    return editReminder(id, (transaction, reminder) => {
-      const schedule = getSnoozedSchedule(reminder, duration, clock.now());
-      return moveReminder(transaction, reminder, schedule);
-    });
+    return changeReminder(id, reminder =>
+      getSnoozedSchedule(reminder, duration, clock.now()),
+    );
   }
 
   /** Undoes a completion, snooze or removal, given the reminder as it was before. */
   function restoreReminder({ id, dueAt, state }) {
-    return editReminder(id, (transaction, reminder) =>
-      moveReminder(transaction, reminder, { dueAt, state }),
-    );
+    return changeReminder(id, () => ({ dueAt, state }));
   }
 
   return {

@@ -1,7 +1,7 @@
 import { UserFacingError } from '../../utils/errors';
 import { isOpenReminder } from '../../utils/reminderState';
 import { createRepeatRule } from '../../utils/repeatRule';
-import { getReminderKey } from '../notes/supersededRows';
+import { getScheduleKey } from '../notes/supersededRows';
 import { getFirstOccurrence, isOccurrence } from './occurrences';
 
 /**
@@ -19,9 +19,6 @@ export function resolveRepeatRule({ dueAt, frequency }, previousRule) {
   const retimedRule = { ...previousRule, hour: rule.hour, minute: rule.minute };
   return isOccurrence(retimedRule, dueAt) ? retimedRule : rule;
 }
-
-const getCurrentKey = ({ dueAt, repeatRule }) =>
-  getReminderKey({ originalDueAt: dueAt, repeatRule });
 
 /**
  * Turns the user's input into column values. Refuses a past time, and one that
@@ -41,8 +38,8 @@ export function validateSchedule(input, { now, otherReminders, previousRule }) {
   const dueAt = repeatRule
     ? getFirstOccurrence(repeatRule, input.dueAt)
     : input.dueAt;
-  const otherKeys = otherReminders.filter(isOpenReminder).map(getCurrentKey);
-  if (otherKeys.includes(getCurrentKey({ dueAt, repeatRule }))) {
+  const otherKeys = otherReminders.filter(isOpenReminder).map(getScheduleKey);
+  if (otherKeys.includes(getScheduleKey({ dueAt, repeatRule }))) {
     throw new UserFacingError(
       'This note already has a reminder at that time.',
       { code: 'duplicateReminder' },

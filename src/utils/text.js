@@ -40,6 +40,12 @@ export function truncateText(text, maxLength) {
   return prefix.trimEnd() + ELLIPSIS;
 }
 
+/** Compares two texts, ignoring case and the punctuation that ends a sentence. */
+export function isSameSentence(first, second) {
+  const normalize = text => text.toLowerCase().replace(/[.!?]$/, '');
+  return normalize(first) === normalize(second);
+}
+
 export function capitalizeFirstLetter(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

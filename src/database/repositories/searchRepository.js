@@ -124,9 +124,11 @@ export const searchRepository = {
        WHERE ${filter.sql} AND (
          LOWER(' ' || title || CHAR(10) || summary) GLOB ?
          OR EXISTS (SELECT 1 FROM utterances WHERE utterances.noteId = notes.id AND LOWER(' ' || text) GLOB ?)
+         OR EXISTS (SELECT 1 FROM checklistItems WHERE checklistItems.noteId = notes.id AND LOWER(' ' || text) GLOB ?)
+         OR EXISTS (SELECT 1 FROM moneyEntries WHERE moneyEntries.noteId = notes.id AND LOWER(' ' || label) GLOB ?)
        )
        ORDER BY lastCapturedAt DESC, id DESC LIMIT ? OFFSET ?`,
-      [...filter.parameters, pattern, pattern, limit, offset],
+      [...filter.parameters, pattern, pattern, pattern, pattern, limit, offset],
     );
   },
 

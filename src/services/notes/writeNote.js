@@ -14,79 +14,51 @@ import { findSupersededIds } from './supersededRows';
  * search terms.
  */
 export async function writeNote(transaction, noteId, changes) {
+  const listRows = repository => repository.listByNote(transaction, noteId);
   const note = {
     ...(await noteRepository.findById(transaction, noteId)),
     ...changes,
+    utterances: await listRows(utteranceRepository),
+    reminders: await listRows(reminderRepository),
+    checklistItems: await listRows(checklistItemRepository),
+    moneyEntries: await listRows(moneyEntryRepository),
   };
-  const utterances = await utteranceRepository.listByNote(transaction, noteId);
-  const reminders = await reminderRepository.listByNote(transaction, noteId);
-  const checklistItems = await checklistItemRepository.listByNote(
-    transaction,
-    noteId,
-  );
-  const moneyEntries = await moneyEntryRepository.listByNote(
-    transaction,
-    noteId,
-  );
 
-  const supersededIds = findSupersededIds({ reminders, checklistItems });
-  await storeSupersededFlags(
-    transaction,
-    reminderRepository,
-    reminders,
-    supersededIds,
-  );
-  await storeSupersededFlags(
-    transaction,
-    checklistItemRepository,
-    checklistItems,
-    supersededIds,
-  );
-
+  await storeSupersededFlags(transaction, note);
   await noteRepository.update(transaction, noteId, {
     ...changes,
-    kind: getNoteKind({
-      note,
-      utterances,
-      reminders,
-      checklistItems,
-      moneyEntries,
-    }),
+    kind: getNoteKind(note),
     // A new reminder reopens a done note.
-    isDone: note.isDone && !reminders.some(isUnfinishedReminder),
-    lastCapturedAt: utterances.at(-1).capturedAt,
+    isDone: note.isDone && !note.reminders.some(isUnfinishedReminder),
+    lastCapturedAt: note.utterances.at(-1).capturedAt,
   });
-  await indexNote(transaction, { ...note, utterances });
+  await indexNote(transaction, note);
 }
 
-async function storeSupersededFlags(
-  transaction,
-  repository,
-  rows,
-  supersededIds,
-) {
-  for (const row of rows) {
-    const isSuperseded = supersededIds.has(row.id);
-    if (row.isSuperseded !== isSuperseded) {
-      await repository.update(transaction, row.id, { isSuperseded });
+async function storeSupersededFlags(transaction, note) {
+  const supersededIds = findSupersededIds(note);
+
+  async function updateRows(repository, rows) {
+    for (const row of rows) {
+      const isSuperseded = supersededIds.has(row.id);
+      if (row.isSuperseded !== isSuperseded) {
+        await repository.update(transaction, row.id, { isSuperseded });
+      }
     }
   }
+
+  await updateRows(reminderRepository, note.reminders);
+  await updateRows(checklistItemRepository, note.checklistItems);
 }
 
-function getNoteKind({
-  note,
-  utterances,
-  reminders,
-  checklistItems,
-  moneyEntries,
-}) {
-  if (moneyEntries.length > 0) {
+function getNoteKind(note) {
+  if (note.moneyEntries.length > 0) {
     return 'money';
   }
   const isTodo =
-    reminders.some(reminder => reminder.state !== 'cancelled') ||
-    checklistItems.length > 0 ||
-    utterances.some(utterance => utterance.isTask);
+    note.reminders.some(reminder => reminder.state !== 'cancelled') ||
+    note.checklistItems.length > 0 ||
+    note.utterances.some(utterance => utterance.isTask);
   if (isTodo) {
     return 'todo';
   }

@@ -1,27 +1,24 @@
+import { isSameSentence } from '../../utils/text';
 import { createExcerpt, splitIntoSegments } from './highlightMatches';
+import { listRowTexts } from './indexNote';
 
 /**
  * @typedef {object} SearchResult
  * @property {import('../../database/repositories/notePreviewRepository').NotePreview} note
  * @property {import('./highlightMatches').Segment[]} titleSegments
  * @property {{segments: import('./highlightMatches').Segment[], isUtterance: boolean}} snippet
- *   From the summary or an utterance. It has no segments when it would only repeat the title.
+ *   From the summary, an utterance, an item or a label. It has no segments when it would only repeat the title.
  */
 
 const countQueryTerms = ranges =>
   new Set(ranges.map(range => range.queryTerm)).size;
 
-const normalizeSentence = text => text.toLowerCase().replace(/[.!?]$/, '');
-
 /** Quotes the text that matches the most words of the query; the summary wins a tie. */
 function createSnippet(note, utteranceTexts, findRanges) {
-  const title = normalizeSentence(note.title);
-  const { text, ranges } = [
-    note.summary,
-    ...utteranceTexts.filter(
-      utteranceText => normalizeSentence(utteranceText) !== title,
-    ),
-  ]
+  const bodyTexts = [...utteranceTexts, ...listRowTexts(note)].filter(
+    bodyText => !isSameSentence(bodyText, note.title),
+  );
+  const { text, ranges } = [note.summary, ...bodyTexts]
     .map(sourceText => ({ text: sourceText, ranges: findRanges(sourceText) }))
     .reduce((best, source) =>
       countQueryTerms(source.ranges) > countQueryTerms(best.ranges)
@@ -34,7 +31,7 @@ function createSnippet(note, utteranceTexts, findRanges) {
       ranges.length > 0
         ? createExcerpt(text, ranges)
         : splitIntoSegments(text, []),
-    isUtterance: text !== note.summary,
+    isUtterance: text !== note.summary && utteranceTexts.includes(text),
   };
 }
 

@@ -86,7 +86,7 @@ async function loadResults(connection, query, scope) {
   );
 }
 
-/** Searches titles, summaries and utterances through the term table. It holds nothing in memory. */
+/** Searches the notes' text through the term table. It holds nothing in memory. */
 export function createSearchService({ database }) {
   /**
    * Resolves with up to `SEARCH_PAGE_SIZE` results from `offset` on, best first.

@@ -1,13 +1,26 @@
 import { noteTermRepository } from '../../database/repositories/noteTermRepository';
 import { extractTerms } from './extractTerms';
 
-const FIELD_WEIGHTS = { utterance: 2, summary: 3, title: 4 };
+const FIELD_WEIGHTS = { body: 2, summary: 3, title: 4 };
+
+/** The texts of a note's checklist items and money entries, which the user may have written by hand. */
+export function listRowTexts({ checklistItems, moneyEntries }) {
+  return [
+    ...checklistItems.map(item => item.text),
+    ...moneyEntries.map(entry => entry.label),
+  ];
+}
 
 /** Maps each of the note's terms to the weight of the highest field that holds it. */
-export function computeTermWeights({ title, summary, utterances }) {
+export function computeTermWeights(note) {
+  const { title, summary, utterances } = note;
+  const bodyTexts = [
+    ...utterances.map(({ text }) => text),
+    ...listRowTexts(note),
+  ];
   // In ascending weight, so that a higher field overwrites a lower one.
   const fields = [
-    ...utterances.map(({ text }) => [text, FIELD_WEIGHTS.utterance]),
+    ...bodyTexts.map(text => [text, FIELD_WEIGHTS.body]),
     [summary, FIELD_WEIGHTS.summary],
     [title, FIELD_WEIGHTS.title],
   ];
@@ -21,7 +34,7 @@ export function computeTermWeights({ title, summary, utterances }) {
 /**
  * Makes the term table match a note's text, writing only the terms that changed.
  *
- * @param {{id: string, title: string, summary: string, utterances: {text: string}[]}} note
+ * @param {object} note With its `utterances`, `checklistItems` and `moneyEntries`.
  */
 export async function indexNote(transaction, note) {
   const weights = computeTermWeights(note);

@@ -78,6 +78,8 @@ describe('after any sequence of edits', () => {
       notes.updateHeading(noteId, { title: text, summary: otherText }),
     correct: ({ notes }, { utteranceId, text }) =>
       notes.correctUtterance(utteranceId, text),
+    addItem: ({ checklists }, { noteId, text }) =>
+      checklists.addItem(noteId, text),
     move: ({ notes }, { noteId }) => notes.moveNote(noteId, 'work'),
     delete: ({ notes }, { noteId }) => notes.deleteNote(noteId),
     merge: ({ notes }, { noteId, otherNoteId }) =>
@@ -126,11 +128,14 @@ describe('after any sequence of edits', () => {
     return database.runInTransaction(async transaction => {
       await transaction.execute('DELETE FROM noteTerms');
       for (const note of sqlite.query('SELECT * FROM notes')) {
-        const utterances = sqlite.query(
-          'SELECT text FROM utterances WHERE noteId = ?',
-          [note.id],
-        );
-        await indexNote(transaction, { ...note, utterances });
+        const listRows = table =>
+          sqlite.query(`SELECT * FROM ${table} WHERE noteId = ?`, [note.id]);
+        await indexNote(transaction, {
+          ...note,
+          utterances: listRows('utterances'),
+          checklistItems: listRows('checklistItems'),
+          moneyEntries: listRows('moneyEntries'),
+        });
       }
     });
   }

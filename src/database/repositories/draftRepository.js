@@ -12,6 +12,12 @@ export const draftRepository = {
       source,
     ]),
 
+  moveNoteRows: (transaction, sourceNoteId, targetNoteId) =>
+    transaction.execute('UPDATE drafts SET noteId = ? WHERE noteId = ?', [
+      targetNoteId,
+      sourceNoteId,
+    ]),
+
   deleteByNote: (transaction, noteId) =>
     transaction.execute('DELETE FROM drafts WHERE noteId = ?', [noteId]),
 };

@@ -37,10 +37,16 @@ export const noteTable = defineTable('notes', {
   ],
 });
 
-/** SQL condition on `notes`: the note holds an utterance that no server may receive. */
-export const IS_LOCAL_ONLY_NOTE = `EXISTS (
-  SELECT 1 FROM utterances WHERE utterances.noteId = notes.id AND utterances.isLocalOnly = 1
-)`;
+/** SQL condition on `notes`. */
+export const HAS_UNCHECKED_ITEM =
+  'EXISTS (SELECT 1 FROM checklistItems WHERE noteId = notes.id AND isChecked = 0 AND isSuperseded = 0)';
+
+/** Continues a WHERE clause on `notes`. It can exclude those with an utterance that no server may receive. */
+export function createPrivacyClause(includesLocalOnly) {
+  return includesLocalOnly
+    ? ''
+    : 'AND NOT EXISTS (SELECT 1 FROM utterances WHERE noteId = notes.id AND isLocalOnly = 1)';
+}
 
 export const noteRepository = {
   ...noteTable.operations,

@@ -1,4 +1,8 @@
-import { IS_LOCAL_ONLY_NOTE, noteTable } from './noteRepository';
+import {
+  createPrivacyClause,
+  HAS_UNCHECKED_ITEM,
+  noteTable,
+} from './noteRepository';
 
 /** The organizing queue, which is the notes' `aiStatus`, and the context that an organizer receives. */
 export const organizingRepository = {
@@ -24,14 +28,11 @@ export const organizingRepository = {
   ) {
     const rows = await connection.execute(
       `SELECT notes.id, notes.title, notes.summary, notebooks.name AS notebook, notes.lastCapturedAt AS updatedAt,
-         EXISTS (
-           SELECT 1 FROM checklistItems
-           WHERE noteId = notes.id AND isChecked = 0 AND isSuperseded = 0
-         ) AS hasOpenList
+         ${HAS_UNCHECKED_ITEM} AS hasOpenList
        FROM notes CROSS JOIN notebooks ON notebooks.id = notes.notebookId
        WHERE notes.lastCapturedAt >= ? AND notes.id <> ?
          AND notes.isDone = 0 AND notes.aiStatus <> 'pending'
-         ${includesLocalOnly ? '' : `AND NOT ${IS_LOCAL_ONLY_NOTE}`}
+         ${createPrivacyClause(includesLocalOnly)}
        ORDER BY notes.lastCapturedAt DESC, notes.id DESC LIMIT ?`,
       [since, excludedNoteId, limit],
     );

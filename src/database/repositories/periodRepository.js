@@ -1,4 +1,4 @@
-import { IS_LOCAL_ONLY_NOTE } from './noteRepository';
+import { createPrivacyClause, HAS_UNCHECKED_ITEM } from './noteRepository';
 import { IS_OPEN_REMINDER } from './reminderRepository';
 
 const IS_CAPTURED_IN_RANGE = 'capturedAt >= ? AND capturedAt < ?';
@@ -14,13 +14,17 @@ const IS_NOTE_IN_RANGE = `notes.id IN (SELECT noteId FROM utterances WHERE ${IS_
  * @property {?number} dueAt Of an open reminder.
  */
 
-const NOTE_COLUMNS =
-  'notes.id, notes.title, notes.summary, notes.kind, notes.isDone';
+/** Checking a note's last reminder or item completes it too, although its own flag stays unset. */
+const IS_COMPLETED_NOTE = `(notes.isDone = 1 OR (
+  (EXISTS (SELECT 1 FROM reminders WHERE noteId = notes.id AND state = 'done')
+    OR EXISTS (SELECT 1 FROM checklistItems WHERE noteId = notes.id))
+  AND NOT EXISTS (SELECT 1 FROM reminders WHERE noteId = notes.id AND ${IS_OPEN_REMINDER})
+  AND NOT ${HAS_UNCHECKED_ITEM}
+))`;
+
+const NOTE_COLUMNS = `notes.id, notes.title, notes.summary, notes.kind, ${IS_COMPLETED_NOTE} AS isDone`;
 
 const decodeNote = row => ({ ...row, isDone: row.isDone === 1 });
-
-const createPrivacyClause = includesLocalOnly =>
-  includesLocalOnly ? '' : `AND NOT ${IS_LOCAL_ONLY_NOTE}`;
 
 async function selectNotes(
   connection,
@@ -90,7 +94,7 @@ export const periodRepository = {
 
   listOpenTodos: (connection, range, { limit }) =>
     selectNotes(connection, range, {
-      clause: "AND notes.kind = 'todo' AND notes.isDone = 0",
+      clause: `AND notes.kind = 'todo' AND NOT ${IS_COMPLETED_NOTE}`,
       limit,
     }),
 

@@ -52,9 +52,9 @@ export const utteranceRepository = {
       [targetNoteId, sourceNoteId],
     ),
 
-  clearLocalOnly: (transaction, noteId) =>
+  setLocalOnly: (transaction, noteId, isLocalOnly) =>
     transaction.execute(
-      'UPDATE utterances SET isLocalOnly = 0 WHERE noteId = ?',
-      [noteId],
+      'UPDATE utterances SET isLocalOnly = ? WHERE noteId = ?',
+      [Number(isLocalOnly), noteId],
     ),
 };

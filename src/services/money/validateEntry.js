@@ -40,9 +40,18 @@ export function describeRangeError(amountMinor) {
     : null;
 }
 
+export function isAmountInRange(amountMinor) {
+  return describeRangeError(amountMinor) === null;
+}
+
+/** An entry with no label of its own is labelled "Income" or "Expense", following its sign. */
+export function resolveLabel({ label, sign }) {
+  const isDefaultLabel = ['', ...Object.values(SIGN_NAMES)].includes(label);
+  return isDefaultLabel ? SIGN_NAMES[sign] : label;
+}
+
 /**
- * Returns `values` ready to store, or throws. An entry with no label of its own is
- * labelled "Income" or "Expense", following its sign.
+ * Returns `values` ready to store, or throws.
  *
  * @param {EntryValues} values
  */
@@ -53,6 +62,5 @@ export function validateEntry(values) {
     throw new UserFacingError(rangeError);
   }
   const label = validateText(sanitizeLine(entry.label), LABEL_RULE);
-  const isDefaultLabel = ['', ...Object.values(SIGN_NAMES)].includes(label);
-  return { ...entry, label: isDefaultLabel ? SIGN_NAMES[entry.sign] : label };
+  return { ...entry, label: resolveLabel({ label, sign: entry.sign }) };
 }

@@ -1,4 +1,5 @@
 import { MAX_TYPED_TEXT_LENGTH } from '../../constants/limits';
+import { moneyEntryRepository } from '../../database/repositories/moneyEntryRepository';
 import { noteRepository } from '../../database/repositories/noteRepository';
 import { utteranceRepository } from '../../database/repositories/utteranceRepository';
 import { countCharacters, sanitizeText } from '../../utils/text';
@@ -11,6 +12,17 @@ import {
 } from './noteHeading';
 import { parseRows } from './parsedRows';
 import { updateParsedRows } from './updateParsedRows';
+import { updateUnparsedRows } from './updateUnparsedRows';
+
+/**
+ * @typedef {object} Correction
+ * @property {object} utterance As it was before.
+ * @property {string} text The corrected text.
+ * @property {import('./parsedRows').ParsedRows} previousRows
+ * @property {import('./parsedRows').ParsedRows} correctedRows
+ * @property {string} currency For amounts that name none.
+ * @property {number} now
+ */
 
 /** A dictation can be longer than typed text, and its correction can add as much as may be typed. */
 export function getMaxCorrectionLength({ source, text }) {
@@ -28,16 +40,23 @@ export function correctUtterance(dependencies, utteranceId, input) {
       maxLength: getMaxCorrectionLength(utterance),
     });
     const { aiEnabled } = dependencies.settings.get();
-    const corrected = { ...utterance, text };
-    const correctedRows = parseRows(dependencies, corrected);
-    await updateParsedRows(
+    const currency = await findImpliedCurrency(
+      dependencies,
       transaction,
-      corrected,
-      parseRows(dependencies, utterance),
-      correctedRows,
+      utterance,
     );
+    const correction = {
+      utterance,
+      text,
+      previousRows: parseRows(dependencies, utterance, currency),
+      correctedRows: parseRows(dependencies, { ...utterance, text }, currency),
+      currency,
+      now: dependencies.clock.now(),
+    };
+    await updateUnparsedRows(transaction, correction);
+    await updateParsedRows(transaction, correction);
     await utteranceRepository.update(transaction, utteranceId, {
-      ...correctedRows.utteranceColumns,
+      ...correction.correctedRows.utteranceColumns,
       text,
       isLocalOnly: utterance.isLocalOnly || !aiEnabled,
     });
@@ -45,6 +64,21 @@ export function correctUtterance(dependencies, utteranceId, input) {
       ? replaceHeading(transaction, { utterance, text, aiEnabled })
       : {};
   });
+}
+
+/** An entry in another currency than its text now parses to was captured under an earlier default. */
+async function findImpliedCurrency(dependencies, transaction, utterance) {
+  const entries = await moneyEntryRepository.listByUtterance(
+    transaction,
+    utterance.id,
+  );
+  const parsedEntries =
+    entries.length > 0 ? parseRows(dependencies, utterance).moneyEntries : [];
+  const differingEntry = entries.find(
+    ({ sourceIndex, currency }) =>
+      sourceIndex !== null && currency !== parsedEntries[sourceIndex]?.currency,
+  );
+  return differingEntry?.currency ?? dependencies.settings.get().currency;
 }
 
 const listWords = text =>

@@ -1,11 +1,5 @@
 import { createTestServices } from '../../../test/helpers/createTestServices';
-import { createNote } from '../../../test/helpers/notes';
-
-async function correctFirstSentence(services, note, text) {
-  await services.notes.correctUtterance(note.utterances[0].id, text);
-  await services.organizing.processQueue();
-  return services.notes.getNote(note.id);
-}
+import { correctFirstUtterance, createNote } from '../../../test/helpers/notes';
 
 test.each([
   ['taxi, fifty', 'taxi, fifteen', { moneyEntries: [{ amountMinor: 1500 }] }],
@@ -32,7 +26,7 @@ test.each([
     const note = await createNote(services, [text]);
 
     expect(
-      await correctFirstSentence(services, note, correctedText),
+      await correctFirstUtterance(services, note, correctedText),
     ).toMatchObject(expectedNote);
   },
 );
@@ -42,7 +36,7 @@ test('a time is relative to the capture, not to the correction', async () => {
   const note = await createNote(services, ['Vet tomorrow at 3pm']);
   services.clock.setTime('2027-01-14T08:00');
 
-  const { reminders } = await correctFirstSentence(
+  const { reminders } = await correctFirstUtterance(
     services,
     note,
     'Vet tomorrow at 4pm',
@@ -56,7 +50,7 @@ test('a flipped sign survives a corrected amount', async () => {
   const note = await createNote(services, ['taxi, 50']);
   await services.money.flipSign(note.moneyEntries[0].id);
 
-  const { moneyEntries } = await correctFirstSentence(
+  const { moneyEntries } = await correctFirstUtterance(
     services,
     note,
     'taxi, 15',
@@ -70,7 +64,7 @@ test('a later change of the default currency does not relabel the entry', async 
   const note = await createNote(services, ['taxi, 50']);
   await services.settings.update({ currency: 'EUR' });
 
-  const { moneyEntries } = await correctFirstSentence(
+  const { moneyEntries } = await correctFirstUtterance(
     services,
     note,
     'taxi, 15',
@@ -79,12 +73,26 @@ test('a later change of the default currency does not relabel the entry', async 
   expect(moneyEntries).toMatchObject([{ currency: 'USD' }]);
 });
 
+test('a currency that the correction names applies although it has become the default', async () => {
+  const services = await createTestServices();
+  const note = await createNote(services, ['taxi, 50']);
+  await services.settings.update({ currency: 'EUR' });
+
+  const { moneyEntries } = await correctFirstUtterance(
+    services,
+    note,
+    'taxi, 50 euros',
+  );
+
+  expect(moneyEntries).toMatchObject([{ currency: 'EUR' }]);
+});
+
 test('a removed item stays removed', async () => {
   const services = await createTestServices();
   const note = await createNote(services, ['buy milk, eggs and rice']);
   await services.checklists.removeItem(note.checklistItems[0].id);
 
-  const { checklistItems } = await correctFirstSentence(
+  const { checklistItems } = await correctFirstUtterance(
     services,
     note,
     'buy milk, eggs and ice',
@@ -99,7 +107,7 @@ test('a title that the user wrote stays', async () => {
   await services.notes.updateHeading(note.id, { title: 'Leak', summary: '' });
 
   expect(
-    (await correctFirstSentence(services, note, 'Call the plumber')).title,
+    (await correctFirstUtterance(services, note, 'Call the plumber')).title,
   ).toBe('Leak');
 });
 
@@ -107,7 +115,7 @@ test('an empty correction is refused', async () => {
   const services = await createTestServices();
   const note = await createNote(services, ['Call the vet']);
 
-  await expect(correctFirstSentence(services, note, ' ')).rejects.toMatchObject(
-    { code: 'empty' },
-  );
+  await expect(
+    correctFirstUtterance(services, note, ' '),
+  ).rejects.toMatchObject({ code: 'empty' });
 });

@@ -3,6 +3,7 @@ import {
   MAX_UTTERANCES_PER_NOTE,
 } from '../../constants/limits';
 import { checklistItemRepository } from '../../database/repositories/checklistItemRepository';
+import { draftRepository } from '../../database/repositories/draftRepository';
 import { noteRepository } from '../../database/repositories/noteRepository';
 import { photoRepository } from '../../database/repositories/photoRepository';
 import { utteranceRepository } from '../../database/repositories/utteranceRepository';
@@ -75,7 +76,7 @@ export async function moveNoteContents(
     sourceNoteId,
     targetNoteId,
   );
-  for (const repository of NOTE_CHILD_REPOSITORIES) {
+  for (const repository of [...NOTE_CHILD_REPOSITORIES, draftRepository]) {
     await repository.moveNoteRows(transaction, sourceNoteId, targetNoteId);
   }
   await noteRepository.deleteById(transaction, sourceNoteId);

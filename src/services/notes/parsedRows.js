@@ -9,11 +9,7 @@ import { createId } from '../../utils/createId';
 /** The tables whose rows an utterance produces, by their key in `ParsedRows`. */
 export const PARSED_TABLES = [
   { key: 'entities', repository: entityRepository },
-  {
-    key: 'reminders',
-    repository: reminderRepository,
-    initialState: { state: 'scheduled', isDoneWithNote: false },
-  },
+  { key: 'reminders', repository: reminderRepository },
   { key: 'moneyEntries', repository: moneyEntryRepository },
   { key: 'checklistItems', repository: checklistItemRepository },
 ];
@@ -32,13 +28,15 @@ export const PARSED_TABLES = [
 /**
  * Parses an utterance relative to its capture time, with the user's settings.
  *
+ * @param {string} [currency] For amounts that name none.
  * @returns {ParsedRows}
  */
 export function parseRows(
   { settings, region },
   { text, capturedAt, isListAddition },
+  currency = settings.get().currency,
 ) {
-  const { defaultReminderHour, currency } = settings.get();
+  const { defaultReminderHour } = settings.get();
   const parsed = parseUtterance(text, {
     now: capturedAt,
     defaultReminderHour,
@@ -60,6 +58,7 @@ export function parseRows(
       dueAt,
       originalDueAt: dueAt,
       repeatRule: repeat,
+      state: 'scheduled',
       isReschedule: parsed.isReschedule,
     })),
     moneyEntries: parsed.money.map(entry => ({
@@ -113,15 +112,13 @@ export function createUserRow({ noteId, now }, values) {
   };
 }
 
+export const isAddedByUser = row => row.utteranceId === null;
+
 /** Inserts the rows of each table that `parsedRows` has a key for. */
 export async function insertParsedRows(transaction, utterance, parsedRows) {
-  for (const { key, repository, initialState } of PARSED_TABLES) {
+  for (const { key, repository } of PARSED_TABLES) {
     const rows = (parsedRows[key] ?? []).map((values, sourceIndex) =>
-      createUtteranceRow(utterance, {
-        ...initialState,
-        ...values,
-        sourceIndex,
-      }),
+      createUtteranceRow(utterance, { ...values, sourceIndex }),
     );
     await repository.insertAll(transaction, rows);
   }

@@ -1,7 +1,7 @@
 import { noteRepository } from '../../database/repositories/noteRepository';
 import { utteranceRepository } from '../../database/repositories/utteranceRepository';
 import { UserFacingError } from '../../utils/errors';
-import { createNoteRow } from './createNoteRow';
+import { createSplitNoteRow } from './createNoteRow';
 import { writeUserEdit } from './editNote';
 import { loadNoteDetail } from './loadNoteDetail';
 import { NOTE_CHILD_REPOSITORIES } from './noteChildRepositories';
@@ -47,14 +47,16 @@ function extractUtterance({ database, clock }, utteranceId, getNotebookId) {
       );
     }
 
-    const newNote = {
-      ...createNoteRow(utterance),
-      ...getUtteranceHeading(utterance),
+    const newNote = createSplitNoteRow(utterance, {
       notebookId: getNotebookId({ note, utterance }),
-      aiStatus: utterance.suggestedTitle === null ? 'skipped' : 'done',
-    };
+      isDone: note.isDone,
+    });
     await noteRepository.insert(transaction, newNote);
     await moveUtterance(transaction, utteranceId, newNote.id);
+    // An edited heading stays, and may still quote the utterance that no server may receive.
+    if (utterance.isLocalOnly && note.isTextEdited) {
+      await utteranceRepository.setLocalOnly(transaction, note.id, true);
+    }
 
     const now = clock.now();
     await writeUserEdit(transaction, { noteId: newNote.id, now });

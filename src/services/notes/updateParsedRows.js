@@ -1,68 +1,53 @@
+import { getCorrectedSchedule } from './getCorrectedSchedule';
 import { matchParsedValues } from './matchParsedValues';
 import { createUtteranceRow, PARSED_TABLES } from './parsedRows';
 
 /**
- * Makes an utterance's rows follow a correction. Only what differs between the
- * two parses is written, so a flipped sign, ticked item or deleted row stays as
- * the user left it.
+ * Makes the parser's rows of an utterance follow a correction. Only what differs
+ * between the two parses is written, so a flipped sign, checked item or deleted
+ * row stays as the user left it.
+ *
+ * @param {import('./correctUtterance').Correction} correction
  */
-export async function updateParsedRows(
-  transaction,
-  utterance,
-  previousRows,
-  correctedRows,
-) {
+export async function updateParsedRows(transaction, correction) {
   for (const table of PARSED_TABLES) {
-    await updateTableRows(transaction, {
-      table,
-      utterance,
-      matches: matchParsedValues(
-        previousRows[table.key],
-        correctedRows[table.key],
-      ),
-    });
+    await updateTableRows(transaction, table, correction);
   }
 }
 
-async function updateTableRows(transaction, { table, utterance, matches }) {
-  const { repository, initialState } = table;
+async function updateTableRows(
+  transaction,
+  { key, repository },
+  { utterance, previousRows, correctedRows, now },
+) {
+  const matches = matchParsedValues(previousRows[key], correctedRows[key]);
   const storedRows = await repository.listByUtterance(
     transaction,
     utterance.id,
   );
 
-  for (const [sourceIndex, { previousIndex, changes }] of matches.entries()) {
-    const isChanged = Object.keys(changes).length > 0;
-    const columns = { ...(isChanged && initialState), ...changes, sourceIndex };
-    const storedRow = storedRows.find(row => row.sourceIndex === previousIndex);
-    if (previousIndex === null) {
-      await repository.insert(
-        transaction,
-        createUtteranceRow(utterance, columns),
-      );
-    } else if (storedRow) {
-      await repository.update(transaction, storedRow.id, columns);
-    }
-  }
-
-  for (const row of storedRows.filter(storedRow =>
-    isOutdated(storedRow, matches, utterance),
-  )) {
-    if (row.isUserEdited) {
+  for (const row of storedRows.filter(stored => stored.sourceIndex !== null)) {
+    const sourceIndex = matches.findIndex(
+      match => match.previousIndex === row.sourceIndex,
+    );
+    if (sourceIndex !== -1) {
+      const { changes } = matches[sourceIndex];
+      const columns =
+        key === 'reminders' ? getCorrectedSchedule(row, changes, now) : changes;
+      await repository.update(transaction, row.id, { ...columns, sourceIndex });
+    } else if (row.isUserEdited) {
       await repository.update(transaction, row.id, { sourceIndex: null });
     } else {
       await repository.deleteById(transaction, row.id);
     }
   }
-}
 
-function isOutdated(row, matches, utterance) {
-  const isFromParser = row.sourceIndex !== null;
-  if (isFromParser) {
-    return !matches.some(match => match.previousIndex === row.sourceIndex);
+  for (const [sourceIndex, values] of correctedRows[key].entries()) {
+    if (matches[sourceIndex].previousIndex === null) {
+      await repository.insert(
+        transaction,
+        createUtteranceRow(utterance, { ...values, sourceIndex }),
+      );
+    }
   }
-  // An organizer's place lasts while the text names it; its amount or time, until the parser finds one.
-  return row.type === 'place'
-    ? !utterance.text.includes(row.raw)
-    : matches.some(match => match.previousIndex === null);
 }

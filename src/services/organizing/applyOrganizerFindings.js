@@ -1,13 +1,12 @@
 import { parseISO } from 'date-fns/parseISO';
-import {
-  MAX_AMOUNT_MINOR,
-  MIN_AMOUNT_MINOR,
-  MINOR_UNITS_PER_MAJOR_UNIT,
-} from '../../constants/limits';
 import { entityRepository } from '../../database/repositories/entityRepository';
-import { moneyEntryRepository } from '../../database/repositories/moneyEntryRepository';
 import { reminderRepository } from '../../database/repositories/reminderRepository';
-import { createUtteranceRow, parseRows } from '../notes/parsedRows';
+import {
+  createUtteranceRow,
+  isAddedByUser,
+  parseRows,
+} from '../notes/parsedRows';
+import { applyOrganizerAmounts } from './applyOrganizerAmounts';
 
 /** Combines the amounts, time and places that an organizer found with those that the parser found. */
 export async function applyOrganizerFindings(
@@ -19,12 +18,12 @@ export async function applyOrganizerFindings(
   if (money.length === 0 && reminderAt === null && places.length === 0) {
     return;
   }
-  const { entities, moneyEntries } = parseRows(dependencies, utterance);
+  const parsedRows = parseRows(dependencies, utterance);
+  const { entities } = parsedRows;
   const { currency } = dependencies.settings.get();
-  await applyMoney(transaction, {
+  await applyOrganizerAmounts(transaction, money, {
     utterance,
-    money,
-    parsedEntries: moneyEntries,
+    parsedRows,
     currency,
   });
   await applyPlaces(transaction, {
@@ -40,49 +39,6 @@ export async function applyOrganizerFindings(
       reminderAt,
       now: dependencies.clock.now(),
     });
-  }
-}
-
-async function applyMoney(
-  transaction,
-  { utterance, money, parsedEntries, currency },
-) {
-  const storedEntries = await moneyEntryRepository.listByUtterance(
-    transaction,
-    utterance.id,
-  );
-  const unmatchedAmounts = parsedEntries.map(entry => entry.amountMinor);
-
-  for (const { amount, sign, label } of money) {
-    const amountMinor = Math.round(amount * MINOR_UNITS_PER_MAJOR_UNIT);
-    const sourceIndex = unmatchedAmounts.indexOf(amountMinor);
-    if (sourceIndex !== -1) {
-      unmatchedAmounts[sourceIndex] = null;
-      const entry = storedEntries.find(
-        stored => stored.sourceIndex === sourceIndex,
-      );
-      if (entry && !entry.isUserEdited) {
-        await moneyEntryRepository.update(transaction, entry.id, {
-          sign,
-          label: label || entry.label,
-        });
-      }
-    } else if (
-      amountMinor >= MIN_AMOUNT_MINOR &&
-      amountMinor <= MAX_AMOUNT_MINOR
-    ) {
-      const values = {
-        amountMinor,
-        sign,
-        currency,
-        label,
-        at: utterance.capturedAt,
-      };
-      await moneyEntryRepository.insert(
-        transaction,
-        createUtteranceRow(utterance, values),
-      );
-    }
   }
 }
 
@@ -107,10 +63,15 @@ async function applyPlaces(transaction, { utterance, places, parsedEntities }) {
   }
 }
 
+/** Adds a future time, unless the user has set a reminder by hand meanwhile. */
 async function applyReminder(transaction, { utterance, reminderAt, now }) {
+  const reminders = await reminderRepository.listByNote(
+    transaction,
+    utterance.noteId,
+  );
   // An impossible date parses as NaN, which fails the comparison.
   const dueAt = parseISO(reminderAt).getTime();
-  if (dueAt > now) {
+  if (dueAt > now && !reminders.some(isAddedByUser)) {
     const values = { dueAt, originalDueAt: dueAt, state: 'scheduled' };
     await reminderRepository.insert(
       transaction,

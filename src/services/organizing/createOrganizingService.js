@@ -34,20 +34,17 @@ export function createOrganizingService(dependencies) {
     const findNextNote = () =>
       database.read(organizingRepository.findOldestPendingNote);
     for (let note = await findNextNote(); note; note = await findNextNote()) {
-      await organizePendingNote(note);
+      // A note that stayed pending after an error would block every later one.
+      await organizePendingNote(note).catch(error =>
+        recordFailure(note, error),
+      );
     }
   }
 
   async function organizePendingNote(note) {
-    let response;
-    try {
-      response = settings.get().aiEnabled
-        ? await requestOrganizerResult(dependencies, note)
-        : null;
-    } catch (error) {
-      await recordFailure(note, error);
-      return;
-    }
+    const response = settings.get().aiEnabled
+      ? await requestOrganizerResult(dependencies, note)
+      : null;
     if (response) {
       await applyOrganizerResult(dependencies, response);
     } else {
@@ -109,7 +106,7 @@ export function createOrganizingService(dependencies) {
   /** The user's Organize: restarts the retries, and lets a note captured with AI off be sent. */
   async function organizeNote(noteId) {
     await database.runInTransaction(async transaction => {
-      await utteranceRepository.clearLocalOnly(transaction, noteId);
+      await utteranceRepository.setLocalOnly(transaction, noteId, false);
       await noteRepository.update(transaction, noteId, {
         aiStatus: 'pending',
         aiAttemptCount: 0,

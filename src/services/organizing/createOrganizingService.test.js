@@ -159,3 +159,20 @@ test('switching AI off aborts the request and skips its note', async () => {
   expect(organizer.calls[0].signal.aborted).toBe(true);
   expect(note).toMatchObject({ notebookId: 'inbox', aiStatus: 'skipped' });
 });
+
+test('a result that cannot be stored fails its note and does not block the next', async () => {
+  const { services, organizer } = await createServerModeServices();
+  organizer.overrideResult(({ text }) => {
+    if (text === 'first') {
+      services.writeFaults.failWrite(0);
+    }
+  });
+
+  await captureAndOrganize(services, 'first');
+  await captureAndOrganize(services, 'second');
+
+  expect((await services.notes.listNotes()).items).toMatchObject([
+    { title: 'Second', aiStatus: 'done' },
+    { title: 'first', aiStatus: 'failed' },
+  ]);
+});

@@ -1,23 +1,16 @@
 import { createServerModeServices } from '../../../test/helpers/createServerModeServices';
 import { createTestServices } from '../../../test/helpers/createTestServices';
-import { captureAndOrganize } from '../../../test/helpers/notes';
-
-async function captureWithAiOff(services, capture) {
-  await services.settings.update({ aiEnabled: false });
-  const saved = await services.capture.captureNote({
-    source: 'voice',
-    ...capture,
-  });
-  await services.settings.update({ aiEnabled: true });
-  return saved;
-}
+import {
+  captureAndOrganize,
+  captureWithAiOff,
+} from '../../../test/helpers/notes';
 
 const getOfferedTitles = organizer =>
   organizer.calls.at(-1).recentNotes.map(note => note.title);
 
 test('a note captured with AI off is not offered to the server', async () => {
   const { services, organizer } = await createServerModeServices();
-  await captureWithAiOff(services, { text: 'Secret' });
+  await captureWithAiOff(services, 'Secret');
 
   await captureAndOrganize(services, 'Public');
 
@@ -26,7 +19,7 @@ test('a note captured with AI off is not offered to the server', async () => {
 
 test('a note captured with AI off is offered after the user taps Organize', async () => {
   const { services, organizer } = await createServerModeServices();
-  const { noteId } = await captureWithAiOff(services, { text: 'Secret' });
+  const { noteId } = await captureWithAiOff(services, 'Secret');
   await services.organizing.organizeNote(noteId);
 
   await captureAndOrganize(services, 'Public');
@@ -38,12 +31,31 @@ test('a failed note is not retried once it holds a sentence captured with AI off
   const { services, organizer } = await createServerModeServices();
   organizer.setFailure('serverError');
   const note = await captureAndOrganize(services, 'Public');
-  await captureWithAiOff(services, { text: 'Secret', noteId: note.id });
+  await captureWithAiOff(services, 'Secret', note.id);
 
   services.organizing.start();
   await services.organizing.processQueue();
 
   expect(organizer.calls).toHaveLength(1);
+});
+
+test('an edited heading is not offered after its sentence captured with AI off is split out', async () => {
+  const { services, organizer } = await createServerModeServices();
+  const { noteId, utteranceId } = await captureWithAiOff(services, 'Secret');
+  await services.notes.updateHeading(noteId, {
+    title: 'Secret',
+    summary: 'Urgent',
+  });
+  await services.capture.captureNote({
+    text: 'Public',
+    source: 'voice',
+    noteId,
+  });
+  await services.notes.splitUtterance(utteranceId);
+
+  await captureAndOrganize(services, 'Next');
+
+  expect(getOfferedTitles(organizer)).toEqual([]);
 });
 
 test('a note older than 30 days is not offered', async () => {

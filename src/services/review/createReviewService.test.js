@@ -139,6 +139,33 @@ describe('on this phone', () => {
     });
   });
 
+  test.each([
+    [
+      'Call the plumber today at 3pm',
+      ({ reminders }, note) => reminders.completeReminder(note.reminders[0].id),
+    ],
+    [
+      'Buy milk, eggs and bread',
+      ({ checklists }, note) =>
+        Promise.all(
+          note.checklistItems.map(({ id }) =>
+            checklists.setItemChecked(id, true),
+          ),
+        ),
+    ],
+  ])(
+    '"%s" is not the next step once it is ticked off',
+    async (text, completeRows) => {
+      const services = await createTestServices();
+      await captureAndOrganize(services, 'Renew the passport');
+      await completeRows(services, await captureAndOrganize(services, text));
+
+      const { nextStep } = await services.review.generateReview(THIS_WEEK);
+
+      expect(nextStep).toBe('Renew the passport, or set a reminder for it.');
+    },
+  );
+
   test('a review is still there after a restart', async () => {
     const services = await createServicesWithWeek();
     const review = await services.review.generateReview(LAST_WEEK);

@@ -1,4 +1,8 @@
-import { createNote, captureAndOrganize } from '../../../test/helpers/notes';
+import {
+  captureAndOrganize,
+  captureWithAiOff,
+  createNote,
+} from '../../../test/helpers/notes';
 import { createServicesWithOrganizerServer } from '../../../test/helpers/organizerServer';
 import { noteRepository } from '../../database/repositories/noteRepository';
 import { utteranceRepository } from '../../database/repositories/utteranceRepository';
@@ -9,18 +13,6 @@ function generateReview({ review, clock }) {
   return review.generateReview(
     getReviewRange({ period: 'month', now: clock.now() }),
   );
-}
-
-async function captureWithAiOff(services, text, noteId) {
-  await services.settings.update({ aiEnabled: false });
-  const capture = await services.capture.captureNote({
-    text,
-    source: 'keyboard',
-    noteId,
-  });
-  await services.organizing.processQueue();
-  await services.settings.update({ aiEnabled: true });
-  return capture.noteId;
 }
 
 describe('with a note that has a summary, a reminder, an amount and a photo', () => {
@@ -86,7 +78,7 @@ describe('with a note that has a summary, a reminder, an amount and a photo', ()
 describe('notes captured with AI off', () => {
   async function createServicesWithLocalOnlyNotes() {
     const { services, server } = await createServicesWithOrganizerServer();
-    const overdueNoteId = await captureWithAiOff(
+    const { noteId: overdueNoteId } = await captureWithAiOff(
       services,
       'Call the therapist today at 11am',
     );

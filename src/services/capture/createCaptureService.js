@@ -6,6 +6,7 @@ import { saveUtterance } from './saveUtterance';
 /** Saves what the user says or types, and keeps it as a draft until then. */
 export function createCaptureService(dependencies) {
   const { database, clock, settings, organizing } = dependencies;
+  let hasStartedRecovery = false;
 
   /**
    * Resolves once the text is committed; organizing follows in the background.
@@ -56,8 +57,15 @@ export function createCaptureService(dependencies) {
     return draft?.text ?? '';
   }
 
-  /** Saves the recordings that a crash interrupted. Call it at launch, before any recording starts. */
+  /**
+   * Saves the recordings that a crash interrupted. Call it at launch, before any recording starts.
+   * Later calls do nothing: Android can mount the app again while a recording owns a draft.
+   */
   async function recoverVoiceDrafts() {
+    if (hasStartedRecovery) {
+      return;
+    }
+    hasStartedRecovery = true;
     const drafts = await database.read(connection =>
       draftRepository.listBySource(connection, 'voice'),
     );

@@ -174,4 +174,52 @@ describe('drafts', () => {
       { title: 'Interrupted', lastCapturedAt: Date.parse('2027-01-13T10:00') },
     ]);
   });
+
+  test('two recoveries at once save a voice draft once', async () => {
+    const services = await createTestServices(AI_OFF);
+    await services.capture.saveDraft({
+      id: 'draft',
+      source: 'voice',
+      text: 'Interrupted',
+    });
+    const { capture, notes } = await restartServices(services);
+
+    await Promise.all([
+      capture.recoverVoiceDrafts(),
+      capture.recoverVoiceDrafts(),
+    ]);
+
+    expect(await notes.countNotes()).toBe(1);
+  });
+
+  test('a later recovery leaves the draft of a running recording alone', async () => {
+    const { capture, notes } = await createTestServices(AI_OFF);
+    await capture.recoverVoiceDrafts();
+    await capture.saveDraft({
+      id: 'draft',
+      source: 'voice',
+      text: 'Still talking',
+    });
+
+    await capture.recoverVoiceDrafts();
+
+    expect(await notes.countNotes()).toBe(0);
+  });
+
+  test('a draft is deleted with the note that its own was merged into', async () => {
+    const services = await createTestServices(AI_OFF);
+    const source = await createNote(services, ['Source']);
+    const target = await createNote(services, ['Target']);
+    await services.capture.saveDraft({
+      id: 'draft',
+      source: 'keyboard',
+      noteId: source.id,
+      text: 'Half',
+    });
+    await services.notes.mergeNotes(source.id, target.id);
+
+    await services.notes.deleteNote(target.id);
+
+    expect(await services.capture.getDraftText('draft')).toBe('');
+  });
 });

@@ -2,7 +2,7 @@ import { SAMPLES_PER_MS } from '../../src/constants/audio';
 import { splitIntoChunks } from '../../src/utils/collections';
 import { createAudioSynthesizer } from './createAudioSynthesizer';
 
-export const RECORDER_BUFFER_MS = 64;
+const RECORDER_BUFFER_MS = 64;
 const SPEECH_START_MS = 200;
 /** The quiet audio that is still buffered when the recorder stops. */
 const DRAINED_MS = 190;

@@ -27,23 +27,14 @@ export function createLifecycle(services) {
       capture.recoverVoiceDrafts,
       'An unfinished recording couldn’t be saved yet.',
     );
-    const {
-      region,
-      organizing,
-      reminders,
-      voiceModel,
-      speech,
-      photos,
-      backup,
-    } = services;
     const stopFunctions = [
-      region,
-      organizing,
-      reminders,
-      voiceModel,
-      speech,
-      photos,
-      backup,
+      services.region,
+      services.organizing,
+      services.reminders,
+      services.voiceModel,
+      services.speech,
+      services.photos,
+      services.backup,
     ].map(service => service.start());
     const timer = setTimeout(
       () =>

@@ -4,7 +4,7 @@ import {
 } from '../defineNoteChildTable';
 
 /** `isSuperseded` hides an item that a later item of the note repeats. */
-export const checklistItemTable = defineNoteChildTable('checklistItems', {
+const checklistItemTable = defineNoteChildTable('checklistItems', {
   columns: [...DERIVED_ROW_COLUMNS, 'text', 'isChecked', 'isSuperseded'],
 });
 

@@ -4,7 +4,7 @@ import {
 } from '../defineNoteChildTable';
 
 /** `isPast` marks a datetime that had passed at capture, and so set no reminder. */
-export const entityTable = defineNoteChildTable('entities', {
+const entityTable = defineNoteChildTable('entities', {
   columns: [...DERIVED_ROW_COLUMNS, 'type', 'raw', 'value', 'isPast'],
 });
 

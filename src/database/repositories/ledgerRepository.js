@@ -18,28 +18,26 @@ import {
 
 const IS_EXPENSES_NOTE_WITHOUT_AMOUNT = `notes.notebookId = '${EXPENSES_NOTEBOOK_ID}' AND notes.kind <> 'money'`;
 
-function selectTotals(connection, source, parameters) {
-  return connection.execute(
-    `SELECT currency,
-       SUM(CASE sign WHEN 1 THEN amountMinor ELSE 0 END) AS incomeMinor,
-       SUM(CASE sign WHEN -1 THEN amountMinor ELSE 0 END) AS expenseMinor,
-       SUM(sign * amountMinor) AS totalMinor
-     FROM ${source} GROUP BY currency ORDER BY currency`,
-    parameters,
-  );
-}
+const TOTAL_COLUMNS = `currency,
+  SUM(CASE sign WHEN 1 THEN amountMinor ELSE 0 END) AS incomeMinor,
+  SUM(CASE sign WHEN -1 THEN amountMinor ELSE 0 END) AS expenseMinor,
+  SUM(sign * amountMinor) AS totalMinor`;
 
 /** Reads money entries across all notes. */
 export const ledgerRepository = {
   /** @returns {Promise<CurrencyTotal[]>} */
-  listTotals: connection => selectTotals(connection, 'moneyEntries'),
+  listTotals: connection =>
+    connection.execute(
+      `SELECT ${TOTAL_COLUMNS} FROM moneyEntries GROUP BY currency ORDER BY currency`,
+    ),
 
-  /** `listTotals` for the entries from `start` until before `end`. */
-  listPeriodTotals: (connection, { start, end }) =>
-    selectTotals(connection, 'moneyEntries WHERE at >= ? AND at < ?', [
-      start,
-      end,
-    ]),
+  /** `listTotals` for the entries from `start` until before `end`, with `defaultCurrency` first. */
+  listPeriodTotals: (connection, { start, end }, defaultCurrency) =>
+    connection.execute(
+      `SELECT ${TOTAL_COLUMNS} FROM moneyEntries WHERE at >= ? AND at < ?
+       GROUP BY currency ORDER BY currency <> ?, currency`,
+      [start, end, defaultCurrency],
+    ),
 
   /** One page of entries, newest first, each with its note's `notebook`. */
   async listPage(connection, cursor) {

@@ -14,6 +14,4 @@ export const moneyEntryTable = defineNoteChildTable('moneyEntries', {
   ],
 });
 
-export const moneyEntryRepository = {
-  ...moneyEntryTable.operations,
-};
+export const moneyEntryRepository = moneyEntryTable.operations;

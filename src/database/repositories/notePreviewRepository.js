@@ -47,7 +47,7 @@ export function extractNotebook({
 }
 
 /** Loads the previews of the notes that `clauses` (WHERE, ORDER BY, LIMIT) select. */
-export async function selectNotePreviews(connection, clauses, parameters) {
+async function selectNotePreviews(connection, clauses, parameters) {
   // CROSS JOIN keeps `notes` as the outer loop, so that its index supplies the order.
   const rows = await connection.execute(
     `SELECT notes.id, title, summary, isDone, aiStatus, lastCapturedAt, ${NOTEBOOK_COLUMNS},

@@ -1,6 +1,6 @@
 import { defineTable } from '../defineTable';
 
-export const notebookTable = defineTable('notebooks', {
+const notebookTable = defineTable('notebooks', {
   columns: ['id', 'name', 'icon', 'hue', 'isSystem', 'sortOrder', 'createdAt'],
 });
 

@@ -4,7 +4,7 @@ import { defineNoteChildTable } from '../defineNoteChildTable';
  * `filePath` is relative to app storage. A merge sets `utteranceId`, so that
  * undoing it returns the photo with that utterance.
  */
-export const photoTable = defineNoteChildTable('photos', {
+const photoTable = defineNoteChildTable('photos', {
   columns: [
     'id',
     'noteId',

@@ -1,5 +1,6 @@
 import { isOpenReminder } from '../../utils/reminderState';
 import { sortCheckedLast } from '../../utils/sortCheckedLast';
+import { isSameSentence } from '../../utils/text';
 
 /** A note's detail as plain text. Dates are absolute, because the text may be read on another day. */
 export function formatNoteText(note, { formatter, now }) {
@@ -10,8 +11,7 @@ export function formatNoteText(note, { formatter, now }) {
     `Reminder: ${formatWeekdayDate(dueAt, now)}, ${formatTime(dueAt)}`;
   const formatEntry = ({ sign, amountMinor, currency, label }) =>
     `${formatSignedMoney(sign * amountMinor, currency)} ${label}`;
-  const differsFromTitle = text =>
-    text.toLowerCase() !== note.title.toLowerCase();
+  const differsFromTitle = text => !isSameSentence(text, note.title);
 
   const paragraphs = [
     [note.title, note.summary],

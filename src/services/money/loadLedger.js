@@ -17,14 +17,12 @@ export async function loadTotals(connection, currency) {
 
 async function loadPeriod(connection, timestamp, { currency, ...calendar }) {
   const period = getListPeriod(timestamp, calendar);
-  const totals = await ledgerRepository.listPeriodTotals(connection, period);
-  return {
-    ...period,
-    subtotals: [
-      ...totals.filter(total => total.currency === currency),
-      ...totals.filter(total => total.currency !== currency),
-    ],
-  };
+  const subtotals = await ledgerRepository.listPeriodTotals(
+    connection,
+    period,
+    currency,
+  );
+  return { ...period, subtotals };
 }
 
 /**

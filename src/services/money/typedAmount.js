@@ -13,9 +13,6 @@ const TRAILING_SEPARATOR = /(\d)[.,]$/;
 /** One separator with three digits or more after it: "1,250" or "12.345". */
 const LONG_FINAL_GROUP = /^\D*\d+([.,])\d{3,}\D*$/;
 
-const getDecimalSeparator = formatter =>
-  formatter.formatNumber(0.5).includes(',') ? ',' : '.';
-
 function normalizeNumber(text) {
   return text
     .replace(LEADING_SIGN, '$1')
@@ -50,7 +47,7 @@ export function parseTypedAmount(input, defaults, formatter) {
   if (text === '') {
     return { errorMessage: 'Enter an amount.' };
   }
-  if (text.match(LONG_FINAL_GROUP)?.[1] === getDecimalSeparator(formatter)) {
+  if (text.match(LONG_FINAL_GROUP)?.[1] === formatter.decimalSeparator) {
     return { errorMessage: 'An amount can have up to two decimal places.' };
   }
   const amount = readWholeAmount(text, defaults.currency);
@@ -77,5 +74,5 @@ export function formatTypedAmount(amountMinor, formatter) {
   return (amountMinor / MINOR_UNITS_PER_MAJOR_UNIT)
     .toFixed(2)
     .replace('.00', '')
-    .replace('.', getDecimalSeparator(formatter));
+    .replace('.', formatter.decimalSeparator);
 }

@@ -10,7 +10,7 @@ import { utteranceRepository } from '../../database/repositories/utteranceReposi
 import { parseListAddition } from '../../parsing/lists/parseListAddition';
 import { UserFacingError } from '../../utils/errors';
 import { editNote } from './editNote';
-import { NOTE_CHILD_REPOSITORIES } from './noteChildRepositories';
+import { NOTE_CHILD_TABLES } from './noteChildTables';
 import { insertParsedRows } from './parsedRows';
 import { requireRow } from './requireRow';
 
@@ -76,9 +76,10 @@ export async function moveNoteContents(
     sourceNoteId,
     targetNoteId,
   );
-  for (const repository of [...NOTE_CHILD_REPOSITORIES, draftRepository]) {
+  for (const { repository } of NOTE_CHILD_TABLES) {
     await repository.moveNoteRows(transaction, sourceNoteId, targetNoteId);
   }
+  await draftRepository.moveNoteRows(transaction, sourceNoteId, targetNoteId);
   await noteRepository.deleteById(transaction, sourceNoteId);
 }
 

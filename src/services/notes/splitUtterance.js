@@ -4,7 +4,7 @@ import { UserFacingError } from '../../utils/errors';
 import { createSplitNoteRow } from './createNoteRow';
 import { writeUserEdit } from './editNote';
 import { loadNoteDetail } from './loadNoteDetail';
-import { NOTE_CHILD_REPOSITORIES } from './noteChildRepositories';
+import { NOTE_CHILD_TABLES } from './noteChildTables';
 import { getUtteranceHeading, isTitledAfter } from './noteHeading';
 import { requireRow } from './requireRow';
 
@@ -76,7 +76,7 @@ async function moveUtterance(transaction, utteranceId, noteId) {
     noteId,
     mergedFromNoteId: null,
   });
-  for (const repository of NOTE_CHILD_REPOSITORIES) {
+  for (const { repository } of NOTE_CHILD_TABLES) {
     await repository.moveUtteranceRows(transaction, utteranceId, noteId);
   }
 }

@@ -3,6 +3,7 @@ import { moneyEntryRepository } from '../../database/repositories/moneyEntryRepo
 import { notebookRepository } from '../../database/repositories/notebookRepository';
 import { noteRepository } from '../../database/repositories/noteRepository';
 import { utteranceRepository } from '../../database/repositories/utteranceRepository';
+import { isSameSentence } from '../../utils/text';
 import { findNotebookByName } from '../notebooks/findNotebookByName';
 import { findExceededMergeLimit, moveNoteContents } from '../notes/mergeNotes';
 import { writeNote } from '../notes/writeNote';
@@ -55,12 +56,11 @@ export function applyOrganizerResult(dependencies, { utterance, result }) {
 
 async function resolveSuggestion(transaction, { notebook, title, summary }) {
   const notebooks = await notebookRepository.listAll(transaction);
-  const normalize = text => text.toLowerCase().replace(/[.!]$/, '');
   return {
     notebookId:
       findNotebookByName(notebooks, notebook)?.id ?? INBOX_NOTEBOOK_ID,
     title,
-    summary: normalize(summary) === normalize(title) ? '' : summary,
+    summary: isSameSentence(summary, title) ? '' : summary,
   };
 }
 

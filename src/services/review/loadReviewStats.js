@@ -31,7 +31,6 @@ export async function loadFigures(connection, { range, now, currency }) {
     connection,
     range,
   );
-  const totals = await ledgerRepository.listPeriodTotals(connection, range);
   return {
     dailyCounts: await periodRepository.countCaptures(
       connection,
@@ -43,10 +42,11 @@ export async function loadFigures(connection, { range, now, currency }) {
       connection,
       getOverdueRange(range, now).end,
     ),
-    moneyTotals: [
-      ...totals.filter(total => total.currency === currency),
-      ...totals.filter(total => total.currency !== currency),
-    ],
+    moneyTotals: await ledgerRepository.listPeriodTotals(
+      connection,
+      range,
+      currency,
+    ),
   };
 }
 

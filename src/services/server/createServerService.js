@@ -33,7 +33,7 @@ export function createServerService(dependencies) {
     if (!server) {
       throw new OrganizerError('notConfigured');
     }
-    // An address from the build or a restored backup has not passed through the form.
+    // The build's address has not passed through the form.
     const url = parseEndpointUrl(server.url, config.allowedServerSchemes);
     return { url, model: server.model, key: await loadKey(url) };
   }

@@ -1,5 +1,5 @@
 /** A chunk crosses the bridge as one base64 string, and is the most that an interruption loses. */
-export const CHUNK_SIZE_BYTES = 2 * 1024 * 1024;
+const CHUNK_SIZE_BYTES = 2 * 1024 * 1024;
 
 /**
  * Splits the bytes from `startOffset` to `sizeBytes` at multiples of the chunk

@@ -26,6 +26,7 @@ export function createNumberFormatter(languageTag) {
   }
 
   return {
+    decimalSeparator: numberFormat.format(0.5).includes(',') ? ',' : '.',
     formatNumber: number => numberFormat.format(number),
     formatMoney,
     formatSignedMoney,

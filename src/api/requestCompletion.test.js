@@ -1,8 +1,6 @@
 import { inspect } from 'util';
-import {
-  serveDuringTest,
-  startOrganizerServer,
-} from '../../test/helpers/organizerServer';
+import { startOrganizerServer } from '../../test/helpers/organizerServer';
+import { serveDuringTest } from '../../test/helpers/serveDuringTest';
 import { createOrganizePrompt } from './createOrganizePrompt';
 import { requestCompletion } from './requestCompletion';
 

@@ -1,13 +1,9 @@
 import { createDevConfig } from '../../dev/createDevConfig';
 import { createModelHandler } from '../../dev/servers/createModelHandler';
-import { listenOnLoopback } from '../../dev/servers/listenOnLoopback';
+import { createStandInModelBytes } from '../../dev/servers/standInModel';
+import { createModelStorage } from '../../src/services/voiceModel/createModelStorage';
 import { createTestServices } from './createTestServices';
-
-const openServers = [];
-
-afterEach(() =>
-  Promise.all(openServers.splice(0).map(server => server.close())),
-);
+import { serveDuringTest } from './serveDuringTest';
 
 /**
  * Creates test services whose voice model is on a real HTTP server, which closes after the test.
@@ -18,9 +14,7 @@ export async function createServicesWithModelServer({
   fault = null,
   requestHandler = createModelHandler(),
 } = {}) {
-  const server = await listenOnLoopback(requestHandler);
-  openServers.push(server);
-  const { voiceModel } = createDevConfig(server.origin);
+  const { voiceModel } = createDevConfig(await serveDuringTest(requestHandler));
   const services = await createTestServices({ config: { voiceModel } });
   services.downloader.setServerFault(fault);
   return services;
@@ -55,4 +49,58 @@ export function waitForRequestCount({ deviceLog }, requestCount) {
       }
     });
   });
+}
+
+export const listRequestedRanges = ({ deviceLog }) =>
+  deviceLog.listValues('download');
+
+export const getModelState = ({ voiceModel }) => voiceModel.store.getState();
+
+/** Resolves with the state in which one attempt ends. */
+export async function refreshModel({ voiceModel }) {
+  await voiceModel.refreshModel();
+  return voiceModel.store.getState();
+}
+
+export async function createServicesWithDownloadedModel() {
+  const services = await createServicesWithModelServer();
+  await refreshModel(services);
+  return services;
+}
+
+/** Leaves the first `byteCount` bytes of the model on disk, as an interrupted download does. */
+export async function writePartialFile(services, byteCount) {
+  const storage = createModelStorage(services);
+  await storage.createPartialFile();
+  await services.fileSystem.writeBytes(
+    storage.partialPath,
+    createStandInModelBytes().subarray(0, byteCount),
+  );
+}
+
+const stopFunctions = [];
+
+// A service that kept running would schedule its retry during the next test.
+afterEach(() => stopFunctions.splice(0).forEach(stop => stop()));
+
+/** Starts the service until the test ends, and returns the function that stops it sooner. */
+export function startModelService({ voiceModel }) {
+  const stop = voiceModel.start();
+  stopFunctions.push(stop);
+  return stop;
+}
+
+/** Starts the service, and resolves when its first attempt has ended. */
+export async function runFirstAttempt(services) {
+  const stop = startModelService(services);
+  await services.voiceModel.refreshModel();
+  return stop;
+}
+
+/** Starts the service, and resolves when its first request is waiting for a server that never responds. */
+export async function startUnansweredDownload() {
+  const services = await createServicesWithModelServer({ requestHandler() {} });
+  const stop = startModelService(services);
+  await waitForRequestCount(services, 1);
+  return { services, stop };
 }

@@ -2,23 +2,10 @@ import connect from 'connect';
 import { createDevConfig } from '../../dev/createDevConfig';
 import { createFakeOrganizer } from '../../dev/fakes/createFakeOrganizer';
 import { createOrganizerHandler } from '../../dev/servers/createOrganizerHandler';
-import { listenOnLoopback } from '../../dev/servers/listenOnLoopback';
 import { createFaultSettings } from '../../dev/servers/organizerFaults';
 import { createEmitter } from '../../src/utils/createEmitter';
 import { createTestServices } from './createTestServices';
-
-const openServers = [];
-
-afterEach(() =>
-  Promise.all(openServers.splice(0).map(server => server.close())),
-);
-
-/** Serves `requestHandler` on loopback until the test ends, and resolves with its origin. */
-export async function serveDuringTest(requestHandler) {
-  const server = await listenOnLoopback(requestHandler);
-  openServers.push(server);
-  return server.origin;
-}
+import { serveDuringTest } from './serveDuringTest';
 
 /** Starts the stand-in language model server, which records the `requests` that it receives. */
 export async function startOrganizerServer() {

@@ -1,29 +1,11 @@
-import {
-  createTestServices,
-  restartServices,
-} from '../../../test/helpers/createTestServices';
+import { createTestServices } from '../../../test/helpers/createTestServices';
 import { createNote } from '../../../test/helpers/notes';
-
-async function createNoteWithPhotos(photoCount) {
-  const services = await createTestServices();
-  const { id: noteId } = await createNote(services, ['Paint the hallway']);
-  await choosePhotos(services, noteId, photoCount);
-  return { services, noteId };
-}
-
-function choosePhotos(services, noteId, photoCount) {
-  services.photoPicker.setSelectionCount(photoCount);
-  return services.photos.addPhotos(noteId, 'library');
-}
-
-async function listPhotos(services, noteId) {
-  return (await services.notes.getNote(noteId)).photos;
-}
-
-async function listReferencedPaths(services, noteId) {
-  const photos = await listPhotos(services, noteId);
-  return photos.map(photo => `/app/documents/${photo.filePath}`);
-}
+import {
+  choosePhotos,
+  createNoteWithPhotos,
+  listPhotos,
+  listReferencedPaths,
+} from '../../../test/helpers/photos';
 
 /** Runs `task` after the library has opened and before it returns its photos. */
 function runWhilePicking({ photoPicker }, task) {
@@ -34,14 +16,6 @@ function runWhilePicking({ photoPicker }, task) {
       await task();
       return openLibrary(options);
     });
-}
-
-/** The index of each write that adding two photos makes. */
-async function listWriteIndexes() {
-  const { services, noteId } = await createNoteWithPhotos(0);
-  const initialCount = services.writeFaults.getWriteCount();
-  await choosePhotos(services, noteId, 2);
-  return [...Array(services.writeFaults.getWriteCount() - initialCount).keys()];
 }
 
 describe('addPhotos', () => {
@@ -161,37 +135,6 @@ describe('addPhotos', () => {
     );
     expect(services.fileSystem.listAllFiles()).toEqual([]);
   });
-
-  test('files match rows after any one write fails', async () => {
-    for (const writeIndex of await listWriteIndexes()) {
-      const { services, noteId } = await createNoteWithPhotos(0);
-      services.writeFaults.failWrite(writeIndex);
-
-      await Promise.allSettled([choosePhotos(services, noteId, 2)]);
-
-      const storedPaths = services.fileSystem
-        .listAllFiles()
-        .filter(path => path.startsWith('/app/documents/'));
-      expect(storedPaths).toEqual(await listReferencedPaths(services, noteId));
-    }
-  });
-
-  test('files match rows on the launch after a crash at any write', async () => {
-    for (const writeIndex of await listWriteIndexes()) {
-      const { services, noteId } = await createNoteWithPhotos(0);
-      const crash = services.writeFaults.crashAtWrite(writeIndex);
-      choosePhotos(services, noteId, 2);
-      await crash;
-
-      const restarted = await restartServices(services);
-      restarted.photos.start();
-      const paths = await restarted.photos.runExclusive(
-        restarted.fileSystem.listAllFiles,
-      );
-
-      expect(paths).toEqual(await listReferencedPaths(restarted, noteId));
-    }
-  });
 });
 
 describe('deletion', () => {
@@ -223,21 +166,6 @@ describe('deletion', () => {
     await services.notes.deleteNote(noteId);
 
     expect(services.fileSystem.listAllFiles()).toEqual([]);
-  });
-
-  test('deleteOrphanFiles keeps a file whose row is about to be committed', async () => {
-    const { services, noteId } = await createNoteWithPhotos(0);
-    const { copyFile } = services.fileSystem;
-    let cleanup;
-    services.fileSystem.copyFile = async (sourcePath, targetPath) => {
-      await copyFile(sourcePath, targetPath);
-      cleanup ??= services.photos.deleteOrphanFiles();
-    };
-
-    await choosePhotos(services, noteId, 5);
-    await cleanup;
-
-    expect(services.fileSystem.listAllFiles()).toHaveLength(5);
   });
 });
 

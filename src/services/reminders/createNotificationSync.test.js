@@ -1,5 +1,4 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { restartServices } from '../../../test/helpers/createTestServices';
 import { createNote } from '../../../test/helpers/notes';
 import {
   createReminder,
@@ -186,59 +185,6 @@ test('200 pending reminders all fire, in order, without the app being opened', a
   expect(services.deviceLog.listValues('notification')).toEqual(
     titles.map(title => `${title}: Reminder`),
   );
-});
-
-describe('permission', () => {
-  const countRequests = () =>
-    services.deviceLog.listValues('requestNotificationPermission').length;
-
-  test('is not requested before the first reminder', async () => {
-    await reminders.syncNotifications();
-
-    expect(countRequests()).toBe(0);
-    expect(getWarning()).toBeNull();
-  });
-
-  test('is requested once, even across a restart', async () => {
-    notifier.setAllowed(false);
-    await createReminder(services, '2027-01-13T15:00');
-    await reminders.syncNotifications();
-
-    const restarted = await restartServices(services);
-    await restarted.reminders.syncNotifications();
-
-    expect(countRequests()).toBe(1);
-  });
-
-  test('an unanswered dialog neither blocks scheduling nor opens again', async () => {
-    const requestPermission = jest
-      .spyOn(notifier, 'requestPermission')
-      .mockReturnValue(new Promise(() => {}));
-
-    for (const time of ['2027-01-13T15:00', '2027-01-13T16:00']) {
-      await createReminder(services, time);
-      await reminders.syncNotifications();
-    }
-
-    expect(notifier.listScheduled()).toHaveLength(2);
-    expect(requestPermission).toHaveBeenCalledTimes(1);
-  });
-
-  test('is not requested from the background', async () => {
-    services.appState.setState('background');
-    await createReminder(services, '2027-01-13T15:00');
-
-    await reminders.syncNotifications();
-
-    expect(countRequests()).toBe(0);
-  });
-
-  test('without exact alarms, a reminder still fires', async () => {
-    notifier.setExactAlarmsAllowed(false);
-    await createReminder(services, '2027-01-13T15:00');
-
-    expect(await deliverAt(services, '2027-01-13T15:10')).toHaveLength(1);
-  });
 });
 
 describe('when a scheduling call fails', () => {

@@ -1,19 +1,20 @@
-const CAMPING = { name: 'Camping trips', icon: 'tent', hue: 'teal' };
+import {
+  createNotebook,
+  LONG_CONTENT_NOTEBOOK,
+} from '../../../test/browser/createNotebook';
 
-async function createCampingNotebook(app) {
-  const notebook = await app.callService('notebooks.createNotebook', CAMPING);
-  for (const text of [
+const CAMPING = {
+  name: 'Camping trips',
+  icon: 'tent',
+  hue: 'teal',
+  noteTexts: [
     'Pack the stove, matches and a lantern',
     'Paid $35 for the campsite',
-  ]) {
-    const { noteId } = await app.callService('capture.captureNote', {
-      text,
-      source: 'voice',
-    });
-    await app.callService('organizing.processQueue');
-    await app.callService('notes.moveNote', noteId, notebook.id);
-  }
-}
+  ],
+};
+
+const createCampingNotebook = app => createNotebook(app, CAMPING);
+const createLongNotebook = app => createNotebook(app, LONG_CONTENT_NOTEBOOK);
 
 async function openNotebook(app, name) {
   await app.press('Notebooks');
@@ -42,6 +43,11 @@ export const scenarios = [
   { name: 'notebooks', hasSampleNotes: true, run: openNotebooks },
   { name: 'notebooks-empty', run: openNotebooks },
   {
+    name: 'notebooks-long-content',
+    prepare: createLongNotebook,
+    run: openNotebooks,
+  },
+  {
     name: 'notebook-new',
     hasSampleNotes: true,
     async run(app) {
@@ -64,6 +70,11 @@ export const scenarios = [
     run: app => openNotebook(app, 'Work'),
   },
   { name: 'notebook-detail-empty', run: app => openNotebook(app, 'Ideas') },
+  {
+    name: 'notebook-detail-long-content',
+    prepare: createLongNotebook,
+    run: app => openNotebook(app, LONG_CONTENT_NOTEBOOK.name),
+  },
   {
     name: 'notebook-menu',
     prepare: createCampingNotebook,

@@ -1,3 +1,7 @@
+import {
+  createNotebook,
+  LONG_CONTENT_NOTEBOOK,
+} from '../../../test/browser/createNotebook';
 import { selectStandInServer } from '../../../test/browser/selectStandInServer';
 
 const openReview = app => app.press(/^Review/);
@@ -73,6 +77,14 @@ export const scenarios = [
   {
     name: 'review-due',
     hasSampleNotes: true,
+    async run(app) {
+      await openReview(app);
+      await app.waitForText('Generate review');
+    },
+  },
+  {
+    name: 'review-long-content',
+    prepare: app => createNotebook(app, LONG_CONTENT_NOTEBOOK),
     async run(app) {
       await openReview(app);
       await app.waitForText('Generate review');

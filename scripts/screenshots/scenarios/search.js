@@ -1,4 +1,9 @@
+import {
+  createNotebook,
+  LONG_CONTENT_NOTEBOOK,
+} from '../../../test/browser/createNotebook';
 import { holdRecordButton, waitForAudio } from '../../../test/browser/dictate';
+import { removeVoiceModel } from '../../../test/browser/removeVoiceModel';
 import { waitForVoiceModel } from '../../../test/browser/waitForVoiceModel';
 
 async function openSearch(app) {
@@ -19,6 +24,11 @@ export const scenarios = [
     name: 'search-results',
     hasSampleNotes: true,
     run: app => searchAndWait(app, 'miso', 'Best match first'),
+  },
+  {
+    name: 'search-long-content',
+    prepare: app => createNotebook(app, LONG_CONTENT_NOTEBOOK),
+    run: app => searchAndWait(app, 'riverside', 'Best match first'),
   },
   {
     name: 'search-no-results',
@@ -50,12 +60,9 @@ export const scenarios = [
   },
   {
     name: 'search-voice-unavailable',
+    prepare: removeVoiceModel,
     async run(app) {
-      await openSearch(app);
-      await app.callService('voiceModel.store.setState', {
-        isReady: false,
-        status: 'paused',
-      });
+      await app.press('Search');
       await app.waitForText('Voice search isn’t ready yet');
     },
   },

@@ -1,5 +1,5 @@
 import { useFormatter } from '../../hooks/useFormatter';
-import { getMaxFontScale, typography } from '../../theme/typography';
+import { limitFontScale, typography } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 
 /** The width of a card's content on a 320-point phone. */
@@ -27,13 +27,8 @@ export function AmountText({
     maxWidth / (text.length * CHARACTER_WIDTH_RATIO * fontSize);
   return (
     <AppText
-      variant={variant}
+      {...limitFontScale(variant, fittingScale)}
       color={signedAmountMinor > 0 ? 'success' : 'textPrimary'}
-      fontSize={fontSize * Math.min(fittingScale, 1)}
-      maxFontSizeMultiplier={Math.max(
-        1,
-        Math.min(fittingScale, getMaxFontScale(variant)),
-      )}
       {...textProps}
     >
       {text}

@@ -37,7 +37,15 @@ test('one tap flips a sign', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a row opens its note, whose money row flips the sign too', async () => {
+test('a row opens its note', async () => {
+  await openLedger(['taxi, 45']);
+
+  await pressControl('Taxi, Today, Expenses');
+
+  expect(await screen.findByLabelText('Move from Expenses')).toBeOnTheScreen();
+});
+
+test('the money row of a note flips the sign too', async () => {
   await openLedger(['taxi, 45']);
   await pressControl('Taxi, Today, Expenses');
   await screen.findByLabelText('Move from Expenses');

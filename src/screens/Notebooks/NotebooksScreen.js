@@ -20,6 +20,7 @@ export function NotebooksScreen({ navigation }) {
   const notebooksQuery = useNotebooksQuery();
   const totalsQuery = useMoneyTotalsQuery();
   const [isCreating, setIsCreating] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
@@ -39,11 +40,13 @@ export function NotebooksScreen({ navigation }) {
         overline={unloadedQuery ? 'Notes' : formatCount(noteCount, 'note')}
         title="Your"
         accent="notebooks"
+        hasDivider={isScrolled}
       >
         <NewNotebookButton onPress={() => setIsCreating(true)} />
       </ScreenHeader>
       <ScrollView
         ref={scrollRef}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >

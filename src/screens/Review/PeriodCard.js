@@ -11,6 +11,9 @@ import { sumBy } from '../../utils/collections';
 import { formatCount } from '../../utils/text';
 import { ActivityChart } from './ActivityChart';
 
+/** A larger date range does not fit between the arrows on a small phone. */
+const MAX_HEADING_FONT_SCALE = 1.6;
+
 /** The bars count captures, so their sum is named whenever merges make it differ from the notes. */
 function describeActivity({ period, end }, { noteCount, dailyCounts }, now) {
   const isCurrent = now < end;
@@ -39,10 +42,20 @@ export function PeriodCard({ overview, onStep }) {
           onPress={() => onStep(-1)}
         />
         <View style={styles.heading} aria-live="polite">
-          <AppText variant="cardTitle" align="center" role="heading">
+          <AppText
+            variant="cardTitle"
+            align="center"
+            role="heading"
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          >
             {formatRangeTitle(range, formatter, now)}
           </AppText>
-          <AppText variant="footnote" color="textSecondary" align="center">
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          >
             {describeActivity(range, figures, now)}
           </AppText>
         </View>

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { LoadingState } from '../../components/common/LoadingState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
@@ -36,38 +36,42 @@ function PeriodBrowser({ cadence }) {
 
   return (
     <Screen>
-      <ReviewHeader
-        period={selection.period}
-        onChangePeriod={period => setSelection({ period, offset: 0 })}
-      />
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        {isReviewDue && isOpeningPeriod && (
-          <Notice
-            icon={Sparkles}
-            tone="primary"
-            title={`Last ${cadence} is ready to review`}
-            action={{
-              label: 'Open',
-              accessibilityLabel: `Open last ${cadence}`,
-              onPress: () => stepPeriod(-1),
-            }}
-            style={styles.dueNotice}
-          />
-        )}
-        {overview ? (
-          <>
-            <PeriodCard overview={overview} onStep={stepPeriod} />
-            <PeriodDetails overview={overview} />
-          </>
-        ) : (
-          <LoadingState isError={isError} onRetry={refetch} />
-        )}
+      {/* The header scrolls too, because it is two rows high on a small phone or with large text. */}
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.page}>
+        <ReviewHeader
+          period={selection.period}
+          onChangePeriod={period => setSelection({ period, offset: 0 })}
+        />
+        <View style={styles.content}>
+          {isReviewDue && isOpeningPeriod && (
+            <Notice
+              icon={Sparkles}
+              tone="primary"
+              title={`Last ${cadence} is ready to review`}
+              action={{
+                label: 'Open',
+                accessibilityLabel: `Open last ${cadence}`,
+                onPress: () => stepPeriod(-1),
+              }}
+              style={styles.dueNotice}
+            />
+          )}
+          {overview ? (
+            <>
+              <PeriodCard overview={overview} onStep={stepPeriod} />
+              <PeriodDetails overview={overview} />
+            </>
+          ) : (
+            <LoadingState isError={isError} onRetry={refetch} />
+          )}
+        </View>
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: CARD_GAP,

@@ -30,12 +30,17 @@ async function openGeneratedReview() {
   return services;
 }
 
-test('with no notes, there is nothing to generate or step to', async () => {
+test('with no notes, there is nothing to generate', async () => {
   await openReview();
 
   expect(await screen.findByText('Nothing captured yet')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Generate review')).toBeNull();
-  expect(screen.getByLabelText('Previous week')).toBeDisabled();
+});
+
+test('with no notes, there is no other period to step to', async () => {
+  await openReview();
+
+  expect(await screen.findByLabelText('Previous week')).toBeDisabled();
   expect(screen.getByLabelText('Next week')).toBeDisabled();
 });
 
@@ -95,13 +100,19 @@ test.each(['Previous week', 'Open last week'])(
   },
 );
 
-test('with AI off, there are statistics only and no dot', async () => {
+test('with AI off, there are statistics only', async () => {
   await openReview(await createServicesWithNoteLastWeek({ aiEnabled: false }));
 
   await pressControl('Previous week');
 
   expect(await screen.findByLabelText('Spent, $45.00')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Generate review')).toBeNull();
+});
+
+test('with AI off, the tab has no dot', async () => {
+  await openReview(await createServicesWithNoteLastWeek({ aiEnabled: false }));
+  await screen.findByText('Nothing captured yet');
+
   expect(screen.queryByLabelText(DUE_TAB_LABEL)).toBeNull();
 });
 
@@ -147,15 +158,24 @@ describe('in Server mode', () => {
     expect(await screen.findByText('Claim the taxi back.')).toBeOnTheScreen();
   });
 
-  test('a failure gives its reason and can be tried again', async () => {
+  test('a failure gives its reason', async () => {
     const organizer = await openWithNote();
     organizer.setFailure('rateLimited');
 
     await pressControl('Generate review');
+
     expect(
       await screen.findByText('The server is busy. Try again in a minute.'),
     ).toBeOnTheScreen();
+  });
+
+  test('Try again generates the review that failed', async () => {
+    const organizer = await openWithNote();
+    organizer.setFailure('rateLimited');
+    await pressControl('Generate review');
+    await screen.findByText('Couldn’t generate the review');
     organizer.setFailure(null);
+
     await pressControl('Try again');
 
     expect(await screen.findByLabelText('Share')).toBeOnTheScreen();

@@ -9,6 +9,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSettings } from '../../hooks/useSettings';
 import { SECTION_BADGES } from './sectionBadges';
 
+/** Keeps the largest amount on one line on a small phone. */
+const MAX_VALUE_FONT_SCALE = 1.5;
+
 /** The period's figures, which need no AI. */
 export function StatisticsCard({ figures }) {
   const { formatMoney, formatNumber } = useFormatter();
@@ -32,17 +35,23 @@ export function StatisticsCard({ figures }) {
         badge={SECTION_BADGES.spending}
         label="Spent"
         value={spentAmounts.join('\n') || formatMoney(0, currency)}
+        valueAlign="right"
       />
     </Card>
   );
 }
 
-function StatisticRow({ badge, label, value }) {
+function StatisticRow({ badge, label, value, valueAlign }) {
   return (
     <BadgeRow {...badge} accessibilityLabel={`${label}, ${value}`}>
       <View style={styles.text}>
         <AppText weight="medium">{label}</AppText>
-        <AppText variant="headline" align="right" style={styles.value}>
+        <AppText
+          variant="headline"
+          align={valueAlign}
+          maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </AppText>
       </View>

@@ -8,6 +8,7 @@ import { PhotoImage } from '../../components/note/PhotoImage';
 import { NotebookChip } from '../../components/notebook/NotebookChip';
 import { useNow } from '../../context/NowContext';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, SCREEN_MARGIN } from '../../theme/layout';
 import { Highlights } from './Highlights';
@@ -16,6 +17,7 @@ export function SearchResultCard({ result: { note, titleSegments, snippet } }) {
   const styles = useStyles(buildStyles);
   const navigation = useNavigation();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const day = useFormatter().formatDay(note.lastCapturedAt, now);
   const snippetText = snippet.segments.map(({ text }) => text).join('');
 
@@ -37,7 +39,11 @@ export function SearchResultCard({ result: { note, titleSegments, snippet } }) {
           <Highlights segments={titleSegments} />
         </NoteTitle>
         {snippetText !== '' && (
-          <AppText variant="footnote" color="textSecondary" numberOfLines={3}>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={isLargeText ? 5 : 3}
+          >
             {snippet.isUtterance && '“'}
             <Highlights segments={snippet.segments} />
             {snippet.isUtterance && '”'}
@@ -50,7 +56,7 @@ export function SearchResultCard({ result: { note, titleSegments, snippet } }) {
           </AppText>
         </View>
       </View>
-      {note.photoPath && (
+      {note.photoPath && !isLargeText && (
         <PhotoImage filePath={note.photoPath} style={styles.photo} />
       )}
     </Touchable>

@@ -1,24 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadingState } from '../../components/common/LoadingState';
 import { SectionLabel } from '../../components/common/SectionLabel';
-import { KEEP_SCROLL_OFFSET } from '../../theme/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { KEEP_SCROLL_OFFSET, SCREEN_MARGIN } from '../../theme/layout';
 import { formatCount } from '../../utils/text';
 import { NoResults } from './NoResults';
 import { SearchResultCard } from './SearchResultCard';
 import { SearchTips } from './SearchTips';
 import { useSearchResults } from './useSearchResults';
 
-const VOICE_BUTTON_CLEARANCE = 170;
+function formatResultCount({ results, isPartial }) {
+  return isPartial
+    ? `${results.length}+ notes`
+    : formatCount(results.length, 'note');
+}
 
-/** The notes that match `query`, within `notebook` when it is given. */
-export function SearchResults({ query, notebook, onSearchAll }) {
-  const insets = useSafeAreaInsets();
+/** The notes that match `query`, within `notebook` when it is given. Controls cover the last `bottomInset` points. */
+export function SearchResults({ query, notebook, bottomInset, onSearchAll }) {
   const listRef = useRef(null);
   const { data, isError, refetch, hasNextPage, fetchNextPage } =
     useSearchResults({ query, notebookId: notebook?.id });
+  useAnnouncement(data?.query && `${formatResultCount(data)} found`);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -27,7 +31,6 @@ export function SearchResults({ query, notebook, onSearchAll }) {
   if (!data) {
     return <LoadingState isError={isError} onRetry={refetch} />;
   }
-  const resultCount = data.results.length;
   return (
     <FlashList
       ref={listRef}
@@ -35,13 +38,9 @@ export function SearchResults({ query, notebook, onSearchAll }) {
       keyExtractor={result => result.note.id}
       renderItem={({ item }) => <SearchResultCard result={item} />}
       ListHeaderComponent={
-        resultCount > 0 ? (
+        data.results.length > 0 ? (
           <SectionLabel
-            label={
-              data.isPartial
-                ? `${resultCount}+ notes`
-                : formatCount(resultCount, 'note')
-            }
+            label={formatResultCount(data)}
             detail="Best match first"
             style={styles.label}
           />
@@ -66,7 +65,7 @@ export function SearchResults({ query, notebook, onSearchAll }) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
-        paddingBottom: insets.bottom + VOICE_BUTTON_CLEARANCE,
+        paddingBottom: bottomInset + SCREEN_MARGIN,
       }}
     />
   );

@@ -18,6 +18,7 @@ import { SearchResults } from './SearchResults';
 export function SearchScreen({ navigation, route }) {
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
+  const [dockHeight, setDockHeight] = useState(0);
   const { data: notebook } = useNotebookQuery(route.params?.notebookId);
   const isVoiceAvailable = useVoiceUnavailableReason() === null;
   const searchAllNotes = () => navigation.setParams({ notebookId: undefined });
@@ -50,9 +51,13 @@ export function SearchScreen({ navigation, route }) {
       <SearchResults
         query={text.trim()}
         notebook={notebook}
+        bottomInset={dockHeight}
         onSearchAll={searchAllNotes}
       />
-      <View style={[styles.dock, { paddingBottom: insets.bottom }]}>
+      <View
+        onLayout={event => setDockHeight(event.nativeEvent.layout.height)}
+        style={[styles.dock, { paddingBottom: insets.bottom }]}
+      >
         <BottomFade />
         <VoiceQueryButton onText={setText} />
       </View>

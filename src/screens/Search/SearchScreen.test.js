@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/helpers/createTestServices';
 import { dictate } from '../../../test/helpers/dictate';
 import { installVoiceModel } from '../../../test/helpers/installVoiceModel';
@@ -41,6 +41,17 @@ test('a query without a match says so', async () => {
   expect(
     await screen.findByText(/^Nothing matches “zeppelin”/),
   ).toBeOnTheScreen();
+});
+
+test('a screen reader hears the number of results', async () => {
+  const services = await createServicesWithNotes();
+  await openSearch(services);
+
+  await fillField('Search notes', 'cat');
+
+  await waitFor(() =>
+    expect(services.deviceLog.listValues('announce')).toContain('1 note found'),
+  );
 });
 
 test('clearing the query shows the tips again', async () => {
@@ -90,15 +101,27 @@ test('a slow earlier query does not replace a later one', async () => {
   expect(screen.getByLabelText(CAT_FOOD_RESULT)).toBeOnTheScreen();
 });
 
-test('a spoken question finds its note and saves nothing', async () => {
-  const services = await createServicesWithNotes();
-  await installVoiceModel(services);
-  await openSearch(services);
+describe('a spoken question', () => {
+  async function askAboutPlumber() {
+    const services = await createServicesWithNotes();
+    await installVoiceModel(services);
+    await openSearch(services);
+    await dictate(services, 'What did I say about the plumber?');
+    return services;
+  }
 
-  await dictate(services, 'What did I say about the plumber?');
+  test('it finds its note', async () => {
+    await askAboutPlumber();
 
-  expect(await screen.findByLabelText(PLUMBER_RESULT)).toBeOnTheScreen();
-  expect(await services.notes.countNotes()).toBe(2);
+    expect(await screen.findByLabelText(PLUMBER_RESULT)).toBeOnTheScreen();
+  });
+
+  test('it is not saved as a note', async () => {
+    const services = await askAboutPlumber();
+    await screen.findByLabelText(PLUMBER_RESULT);
+
+    expect(await services.notes.countNotes()).toBe(2);
+  });
 });
 
 test('without a voice model, voice search is shown as unavailable', async () => {

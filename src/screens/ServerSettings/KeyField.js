@@ -57,8 +57,10 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
     paddingHorizontal: 4,
   },
-  hint: { flex: 1, paddingVertical: 8 },
+  hint: { flexShrink: 1, paddingVertical: 8 },
 });

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -18,8 +17,6 @@ const NEXT_KEY_PROPS = { returnKeyType: 'next', submitBehavior: 'submit' };
 
 /** @param {{form: object}} props The result of `useServerForm`. */
 export function ServerForm({ form }) {
-  const modelRef = useRef(null);
-  const keyRef = useRef(null);
   const getFieldProps = name => ({
     ...VERBATIM_INPUT_PROPS,
     ...form.getFieldProps(name),
@@ -34,20 +31,18 @@ export function ServerForm({ form }) {
         label="Address"
         placeholder="ai.example.com"
         inputMode="url"
-        onSubmitEditing={() => modelRef.current.focus()}
+        onSubmitEditing={() => form.focusField('model')}
         {...NEXT_KEY_PROPS}
         {...getFieldProps('address')}
       />
       <TextField
-        ref={modelRef}
         label="Model"
         placeholder="Its name on the server"
-        onSubmitEditing={() => keyRef.current.focus()}
+        onSubmitEditing={() => form.focusField('key')}
         {...NEXT_KEY_PROPS}
         {...getFieldProps('model')}
       />
       <KeyField
-        ref={keyRef}
         url={form.url}
         onKeyRemoved={form.clearTestResult}
         returnKeyType="done"

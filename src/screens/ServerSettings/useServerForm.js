@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { abbreviateEndpointUrl } from '../../api/endpointUrl';
@@ -22,6 +22,7 @@ export function useServerForm({ onSaved }) {
   const [values, setValues] = useState(savedValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [testedValues, setTestedValues] = useState(null);
+  const inputsRef = useRef({});
   const parsed = server.parseForm(values);
 
   const testing = useAction(
@@ -40,11 +41,16 @@ export function useServerForm({ onSaved }) {
     { isInline: true },
   );
 
-  function submit(action) {
+  const focusField = name => inputsRef.current[name].focus();
+
+  function submitForm(action) {
     setIsSubmitted(true);
     if (parsed.isValid) {
       Keyboard.dismiss();
       action.run();
+    } else {
+      // Focus scrolls the field and its error into view.
+      focusField(Object.keys(values).find(name => parsed.errorMessages[name]));
     }
   }
 
@@ -53,18 +59,22 @@ export function useServerForm({ onSaved }) {
     url: parsed.server.url,
     hasChanges: !shallow(values, savedValues),
     getFieldProps: name => ({
+      ref: input => {
+        inputsRef.current[name] = input;
+      },
       value: values[name],
       errorMessage: isSubmitted ? parsed.errorMessages[name] : undefined,
       onChangeText: text =>
         setValues(current => ({ ...current, [name]: text })),
     }),
+    focusField,
     /** Null until the values on screen have been tested. */
     testResult: hasTestResult ? { errorMessage: testing.errorMessage } : null,
     clearTestResult: () => setTestedValues(null),
     isTesting: testing.isRunning,
-    testConnection: () => submit(testing),
+    testConnection: () => submitForm(testing),
     isSaving: saving.isRunning,
     saveErrorMessage: saving.errorMessage,
-    saveServer: () => submit(saving),
+    saveServer: () => submitForm(saving),
   };
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { getMaxFontScale, typography } from '../theme/typography';
+import { limitFontScale, typography } from '../theme/typography';
 
 /** A generous average for words in Inter ExtraBold, as a share of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.57;
+const CHARACTER_WIDTH_RATIO = 0.58;
 /** Text that would have to be smaller than this share of its variant's size is cut. */
 const MIN_FONT_SCALE = 0.7;
 
@@ -15,15 +15,10 @@ export function useFittedFont(text, variant) {
   const [lineWidth, setLineWidth] = useState(Infinity);
   const { fontSize } = typography[variant];
   const textWidth = text.length * CHARACTER_WIDTH_RATIO * fontSize;
-  const clampScale = (min, max) =>
-    Math.min(Math.max(lineWidth / textWidth, min), max);
+  const maxScale = Math.max(lineWidth / textWidth, MIN_FONT_SCALE);
 
   return {
     onLayout: event => setLineWidth(event.nativeEvent.layout.width),
-    fontProps: {
-      variant,
-      fontSize: fontSize * clampScale(MIN_FONT_SCALE, 1),
-      maxFontSizeMultiplier: clampScale(1, getMaxFontScale(variant)),
-    },
+    fontProps: limitFontScale(variant, maxScale),
   };
 }

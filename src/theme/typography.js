@@ -47,3 +47,15 @@ export const MAX_BANNER_FONT_SCALE = 1.5;
 export function getMaxFontScale(variant) {
   return MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
 }
+
+/** `AppText` props that keep `variant` within `maxScale` times its size, whatever the system text size. */
+export function limitFontScale(variant, maxScale) {
+  return {
+    variant,
+    fontSize: typography[variant].fontSize * Math.min(maxScale, 1),
+    maxFontSizeMultiplier: Math.max(
+      1,
+      Math.min(maxScale, getMaxFontScale(variant)),
+    ),
+  };
+}

@@ -29,7 +29,8 @@ export function RecordingControls({ phase, drag, actionLabel, isNearBottom }) {
   };
   const caption = (
     <AppText
-      variant="label"
+      variant={isNearBottom ? 'footnote' : 'label'}
+      weight="semibold"
       align="center"
       maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
     >

@@ -10,6 +10,7 @@ export function LinkButton({
   icon,
   trailingIcon,
   color = 'primary',
+  isUnderlined = false,
   style,
   ...touchableProps
 }) {
@@ -24,7 +25,7 @@ export function LinkButton({
         variant="footnote"
         weight="semibold"
         color={color}
-        style={styles.label}
+        style={[styles.label, isUnderlined && styles.underlined]}
       >
         {label}
       </AppText>
@@ -45,4 +46,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
   },
   label: { flexShrink: 1 },
+  underlined: { textDecorationLine: 'underline' },
 });

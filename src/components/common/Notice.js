@@ -23,7 +23,9 @@ export function Notice({
 }) {
   const { colors } = useAppTheme();
   const isLargeText = useIsLargeText();
-  const actionButton = action && <LinkButton color={tone} {...action} />;
+  const actionButton = action && (
+    <LinkButton color={tone} isUnderlined {...action} />
+  );
   return (
     <View
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}

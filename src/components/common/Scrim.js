@@ -15,6 +15,7 @@ export function Scrim({ onDismiss }) {
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
       <Pressable
         accessible={false}
+        tabIndex={-1}
         onPress={() => onDismiss()}
         style={styles.scrim}
       />

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TOUCH_SIZE, radii } from '../../theme/layout';
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ export function SegmentedControl({
   style,
 }) {
   const styles = useStyles(buildStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
@@ -37,8 +39,14 @@ export function SegmentedControl({
             onPress={() => onChange(option.value)}
             style={styles.option}
           >
-            <View style={[styles.content, isSelected && styles.selection]}>
-              {option.icon && (
+            <View
+              style={[
+                styles.content,
+                isLargeText && styles.narrowContent,
+                isSelected && styles.selection,
+              ]}
+            >
+              {option.icon && !isLargeText && (
                 <Icon icon={option.icon} color={color} size={16} />
               )}
               <AppText
@@ -81,6 +89,7 @@ const buildStyles = ({ isDark, colors, shadows }) => ({
     paddingHorizontal: 14,
     borderRadius: radii.smallButton - SELECTION_INSET,
   },
+  narrowContent: { paddingHorizontal: 2 },
   selection: {
     backgroundColor: isDark ? colors.banner : colors.surface,
     boxShadow: shadows.card,

@@ -98,6 +98,7 @@ function Toast({ message: toast }) {
   return (
     <Pressable
       accessible={false}
+      tabIndex={-1}
       onPress={() => hideMessage()}
       style={[styles.toast, !isLargeText && styles.row]}
     >

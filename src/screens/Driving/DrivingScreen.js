@@ -17,14 +17,10 @@ import { useRecordingPhase } from '../../hooks/useSpeechState';
 import { SCREEN_MARGIN } from '../../theme/layout';
 import { DrivingText } from './DrivingText';
 import { ExitButton } from './ExitButton';
+import { getDrivingLayout } from './getDrivingLayout';
 import { IdlePanel } from './IdlePanel';
 import { LastFiling } from './LastFiling';
 import { ListeningPanel } from './ListeningPanel';
-
-/** On a shorter screen, the button's content is smaller. */
-const MIN_ROOMY_HEIGHT = 720;
-/** The button's share of the screen's height in portrait. */
-const BUTTON_HEIGHT_RATIOS = { roomy: 0.654, compact: 0.61 };
 
 /** The colors invert during a recording, so that the state is clear at a glance. */
 const IDLE_COLORS = {
@@ -42,17 +38,15 @@ export function DrivingScreen({ navigation }) {
   const { driving } = useServices();
   const { colors, isDark } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const [{ width, height }, setSize] = useState(useSafeAreaFrame());
+  const [size, setSize] = useState(useSafeAreaFrame());
   const isFocused = useIsFocused();
   const phase = useRecordingPhase();
   const isIdle = phase === 'idle';
   const { background, foreground, button } = isIdle
     ? IDLE_COLORS
     : RECORDING_COLORS;
-  const isLandscape = width > height;
-  const isCompact = height < MIN_ROOMY_HEIGHT;
-  const portraitButtonHeight =
-    height * BUTTON_HEIGHT_RATIOS[isCompact ? 'compact' : 'roomy'];
+  const layout = getDrivingLayout(size);
+  const { isLandscape, buttonHeightRatio } = layout;
 
   useEffect(() => {
     if (!isFocused) {
@@ -78,7 +72,9 @@ export function DrivingScreen({ navigation }) {
       <View style={[styles.content, isLandscape && styles.landscapeContent]}>
         <View style={styles.summary}>
           <View style={styles.header}>
-            <Icon icon={CarFront} color={foreground} size={26} />
+            {!isLandscape && (
+              <Icon icon={CarFront} color={foreground} size={26} />
+            )}
             <DrivingText
               variant="headline"
               color={foreground}
@@ -99,14 +95,14 @@ export function DrivingScreen({ navigation }) {
             styles.button,
             isLandscape
               ? styles.landscapeButton
-              : { height: portraitButtonHeight },
+              : { height: size.height * buttonHeightRatio },
             { backgroundColor: colors[button] },
           ]}
         >
           {isIdle ? (
-            <IdlePanel isCompact={isCompact} />
+            <IdlePanel layout={layout} />
           ) : (
-            <ListeningPanel phase={phase} isCompact={isCompact} />
+            <ListeningPanel phase={phase} layout={layout} />
           )}
         </HoldToTalk>
       </View>
@@ -127,5 +123,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   // The content is replaced on touch-down, and iOS cancels a touch whose view is removed.
   button: { padding: 16, borderRadius: 40, pointerEvents: 'box-only' },
-  landscapeButton: { flex: 1 },
+  landscapeButton: { width: '49%' },
 });

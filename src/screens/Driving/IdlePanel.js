@@ -21,10 +21,9 @@ const UNAVAILABLE_TEXTS = {
   },
 };
 const DIAMETERS = { ring: 220, disc: 184, icon: 92 };
-const COMPACT_SCALE = 0.55;
 
 /** The content of the driving button between recordings. */
-export function IdlePanel({ isCompact }) {
+export function IdlePanel({ layout }) {
   const styles = useStyles(buildStyles);
   const { message, canSpeak } = useStore(useServices().driving.store);
   const unavailableReason = useVoiceUnavailableReason();
@@ -32,7 +31,7 @@ export function IdlePanel({ isCompact }) {
     title: 'Hold to talk',
     detail: message ?? 'Or tap once, then speak',
   };
-  const scale = isCompact ? COMPACT_SCALE : 1;
+  const scale = layout.microphoneScale;
 
   return (
     <View style={styles.panel}>
@@ -55,14 +54,14 @@ export function IdlePanel({ isCompact }) {
       </View>
       <View style={styles.text}>
         <DrivingText
-          variant={isCompact ? 'title1' : 'display'}
+          variant={layout.titleVariant}
           color="onPrimary"
           align="center"
         >
           {title}
         </DrivingText>
         <DrivingText
-          variant={message && !isCompact ? 'title2' : 'headline'}
+          variant={message ? layout.messageVariant : 'headline'}
           weight="semibold"
           color="onPrimary"
           align="center"

@@ -18,7 +18,7 @@ const BAR_WIDTH = 14;
 const BAR_WEIGHTS = [0.1, 0.3, 0.6, 0.45, 0.85, 1, 0.7, 0.9, 0.5, 0.25, 0.1];
 
 /** The content of the driving button during a recording. */
-export function ListeningPanel({ phase, isCompact }) {
+export function ListeningPanel({ phase, layout }) {
   const styles = useStyles(buildStyles);
   const { colors } = useAppTheme();
   const isFinishing = phase === 'finishing';
@@ -39,10 +39,10 @@ export function ListeningPanel({ phase, isCompact }) {
           maxFontSizeMultiplier={1}
         />
       </View>
-      <View style={[styles.body, !isCompact && styles.roomyBody]}>
-        <LevelBars height={isCompact ? 84 : 184} />
+      <View style={styles.body}>
+        <LevelBars {...layout.waveform} />
         <LiveTranscript
-          variant={isCompact ? 'title1' : 'display'}
+          variant={layout.titleVariant}
           align="center"
           lineCount={2}
           placeholder={isFinishing ? 'Writing it down' : 'Start talking'}
@@ -56,7 +56,7 @@ export function ListeningPanel({ phase, isCompact }) {
 }
 
 /** The newest input level is in the middle, and older ones move outward. */
-function LevelBars({ height }) {
+function LevelBars({ height, barGap, marginVertical }) {
   const styles = useStyles(buildStyles);
   const levels = useSpeechState(state => state.levels);
   const middleIndex = (BAR_WEIGHTS.length - 1) / 2;
@@ -65,11 +65,11 @@ function LevelBars({ height }) {
     return BAR_WIDTH + weight * Math.sqrt(level) * (height - BAR_WIDTH);
   });
   return (
-    <View style={[styles.bars, { height }]}>
+    <View style={[styles.bars, { height, marginVertical }]}>
       <StaticWaveform
         heights={heights}
         barWidth={BAR_WIDTH}
-        gap={10}
+        gap={barGap}
         color="drivingFill"
       />
     </View>
@@ -85,7 +85,6 @@ const buildStyles = ({ colors }) => ({
     borderRadius: radii.capsule,
     backgroundColor: colors.danger,
   },
-  body: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 12 },
-  roomyBody: { gap: 34, paddingTop: 40 },
+  body: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   bars: { alignItems: 'center', justifyContent: 'center' },
 });

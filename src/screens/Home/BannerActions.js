@@ -15,7 +15,7 @@ export function BannerActions({ filing, onMove, onDismiss }) {
   const buttonProps = {
     variant: 'banner',
     size: 'small',
-    style: [styles.button, isMerged && styles.narrow],
+    style: styles.button,
   };
 
   function openNote() {
@@ -24,7 +24,7 @@ export function BannerActions({ filing, onMove, onDismiss }) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, (isMerged || isLargeText) && styles.fullRow]}>
       {isMerged && (
         <Button
           {...buttonProps}
@@ -32,7 +32,7 @@ export function BannerActions({ filing, onMove, onDismiss }) {
           label={isLargeText ? 'Undo' : 'Undo merge'}
           icon={isLargeText ? undefined : Undo2}
           onPress={undoMerge.run}
-          style={[buttonProps.style, styles.undo]}
+          style={[styles.button, styles.undo]}
         />
       )}
       <Button label="Move" onPress={onMove} {...buttonProps} />
@@ -42,13 +42,9 @@ export function BannerActions({ filing, onMove, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    gap: 8,
-  },
-  button: { flexGrow: 1 },
-  narrow: { paddingHorizontal: 6 },
+  // Without a basis, Yoga gives a row of growing buttons the banner's full width.
+  row: { flexGrow: 1, flexBasis: 140, flexDirection: 'row', gap: 8 },
+  fullRow: { flexBasis: '100%' },
+  button: { flexGrow: 1, paddingHorizontal: 6 },
   undo: { flexShrink: 1 },
 });

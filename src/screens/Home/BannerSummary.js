@@ -61,5 +61,5 @@ const buildStyles = ({ isDark, colors }) => ({
   },
   // The dark tints are too close to the banner's own color.
   badge: isDark ? { backgroundColor: colors.bannerButton } : {},
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

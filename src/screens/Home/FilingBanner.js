@@ -40,6 +40,7 @@ export function FilingBanner({ filing, onDismiss }) {
             color="onBanner"
             accessibilityLabel="Dismiss"
             onPress={onDismiss}
+            style={styles.dismiss}
           />
         )}
       </BannerSummary>
@@ -72,4 +73,5 @@ const buildStyles = ({ colors, shadows }) => ({
     boxShadow: shadows.overlay,
     overflow: 'hidden',
   },
+  dismiss: { marginLeft: 'auto' },
 });

@@ -4,7 +4,10 @@ import { AppText } from '../../components/common/AppText';
 import { buildCardStyle } from '../../components/common/Card';
 import { IconLabel } from '../../components/common/IconLabel';
 import { Touchable } from '../../components/common/Touchable';
-import { AmountText } from '../../components/money/AmountText';
+import {
+  AmountText,
+  CARD_CONTENT_WIDTH_POINTS,
+} from '../../components/money/AmountText';
 import { MergeCount } from '../../components/note/MergeCount';
 import { NoteTitle } from '../../components/note/NoteTitle';
 import { PhotoImage } from '../../components/note/PhotoImage';
@@ -17,24 +20,20 @@ import { ChecklistPreview } from './ChecklistPreview';
 import { getNoteStatus } from './getNoteStatus';
 import { useNoteLabel } from './useNoteLabel';
 
-/** A greater amount does not fit half a small screen at the large size. */
-const MAX_LARGE_AMOUNT_MINOR = 100_000;
+/** The width of a card's content in two columns on a 320-point phone. */
+const COLUMN_CONTENT_WIDTH_POINTS = 112;
 
-/** An amount is large only on a card that has nothing else to show. */
-function getAmountVariant(note, totalMinor) {
-  const isOnlyContent = note.summary === '' && note.checklistItems.length === 0;
-  return isOnlyContent && Math.abs(totalMinor) < MAX_LARGE_AMOUNT_MINOR
-    ? 'title2'
-    : 'cardTitle';
-}
-
-export function NoteCard({ note, isHighlighted }) {
+export function NoteCard({ note, isHighlighted, isFullWidth }) {
   const styles = useStyles(buildStyles);
   const navigation = useNavigation();
   const label = useNoteLabel(note);
   const status = getNoteStatus(note);
   const totals = sumByCurrency(note.moneyEntries);
   const hasChecklist = note.checklistItems.length > 0;
+  const hasSummary = note.summary !== '';
+  const contentWidth = isFullWidth
+    ? CARD_CONTENT_WIDTH_POINTS
+    : COLUMN_CONTENT_WIDTH_POINTS;
 
   return (
     <Touchable
@@ -52,11 +51,12 @@ export function NoteCard({ note, isHighlighted }) {
             key={currency}
             signedAmountMinor={totalMinor}
             currency={currency}
-            variant={getAmountVariant(note, totalMinor)}
+            variant={hasChecklist || hasSummary ? 'cardTitle' : 'title2'}
+            maxWidth={contentWidth}
           />
         ))}
         {hasChecklist && <ChecklistPreview items={note.checklistItems} />}
-        {!hasChecklist && note.summary !== '' && (
+        {!hasChecklist && hasSummary && (
           <AppText variant="footnote" color="textSecondary" numberOfLines={3}>
             {note.summary}
           </AppText>
@@ -84,6 +84,7 @@ const buildStyles = theme => ({
   body: { gap: 5, padding: 12 },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 6,

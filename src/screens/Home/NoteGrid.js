@@ -44,7 +44,11 @@ export function NoteGrid({ highlightedNoteId, bottomInset, onScroll }) {
       keyExtractor={getNoteKey}
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          <NoteCard note={item} isHighlighted={item.id === highlightedNoteId} />
+          <NoteCard
+            note={item}
+            isHighlighted={item.id === highlightedNoteId}
+            isFullWidth={columnCount === 1}
+          />
         </View>
       )}
       ListHeaderComponent={ListHeader}

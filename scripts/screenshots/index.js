@@ -29,6 +29,9 @@ async function main() {
   )
     .flat()
     .filter(({ name }) => new RegExp(values.filter).test(name));
+  if (scenarios.length === 0) {
+    throw new Error(`No scenario name matches --filter "${values.filter}"`);
+  }
 
   const server = values.url
     ? null
@@ -36,17 +39,11 @@ async function main() {
   const url = values.url ?? server.url;
   const browser = await launchBrowser();
   for (const scenario of scenarios) {
-    const errors = await captureScenario(browser, scenario, {
-      url,
-      phone,
-      outputDirectory,
-    });
-    console.log(
-      errors.length === 0 ? 'saved' : 'FAILED',
-      scenario.name,
-      ...errors,
-    );
-    if (errors.length > 0) {
+    try {
+      await captureScenario(browser, scenario, { url, phone, outputDirectory });
+      console.log('saved', scenario.name);
+    } catch (error) {
+      console.log('FAILED', scenario.name, error);
       process.exitCode = 1;
     }
   }

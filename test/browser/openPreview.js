@@ -4,9 +4,24 @@ const ACTION_TIMEOUT_MS = 20_000;
 
 /** Screen sizes in points, with the safe area of a phone of that size. */
 export const PHONES = {
-  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-  medium: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-  large: { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
+  small: {
+    width: 320,
+    height: 568,
+    insets: { top: 20, bottom: 0 },
+    landscapeInsets: { top: 20 },
+  },
+  medium: {
+    width: 390,
+    height: 844,
+    insets: { top: 47, bottom: 34 },
+    landscapeInsets: { left: 47, right: 47, bottom: 21 },
+  },
+  large: {
+    width: 430,
+    height: 932,
+    insets: { top: 59, bottom: 34 },
+    landscapeInsets: { left: 59, right: 59, bottom: 21 },
+  },
 };
 
 /**
@@ -30,16 +45,26 @@ export async function openPreview(
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: phone.insets,
-  });
+  const setInsets = insets =>
+    devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await setInsets(phone.insets);
 
-  const app = createAppDriver(page);
+  async function rotateToLandscape() {
+    await page.setViewportSize({ width: phone.height, height: phone.width });
+    await setInsets(phone.landscapeInsets);
+  }
+
+  const app = { ...createAppDriver(page), rotateToLandscape };
   await page.addInitScript(
     'window.prepareSaykeep = () => new Promise(resolve => { window.renderSaykeep = resolve; })',
   );
-  await page.goto(url);
-  await app.launch(() => preparePhone(app, setup));
+  try {
+    await page.goto(url);
+    await app.launch(() => preparePhone(app, setup));
+  } catch (error) {
+    await page.close();
+    throw error;
+  }
   return app;
 }
 

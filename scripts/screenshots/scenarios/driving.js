@@ -22,15 +22,23 @@ async function startSecondNote(app) {
   await app.waitForText('Fill up the tank');
 }
 
-async function rotatePhone(app) {
-  const { width, height } = app.page.viewportSize();
-  await app.page.setViewportSize({ width: height, height: width });
-}
-
 /** @type {import('../captureScenario').Scenario[]} */
 export const scenarios = [
   { name: 'driving-before-first-note', run: openDrivingMode },
   { name: 'driving-idle', run: fileFirstNote },
+  {
+    name: 'driving-long-notebook-name',
+    async run(app) {
+      await openDrivingMode(app);
+      await app.callService('driving.store.setState', {
+        lastNotebook: {
+          name: 'Grandmother’s ninetieth birthday journey',
+          icon: 'plane',
+        },
+      });
+      await app.waitForText('Last filed to');
+    },
+  },
   {
     name: 'driving-listening',
     async run(app) {
@@ -51,14 +59,14 @@ export const scenarios = [
     name: 'driving-landscape',
     async run(app) {
       await fileFirstNote(app);
-      await rotatePhone(app);
+      await app.rotateToLandscape();
     },
   },
   {
     name: 'driving-landscape-listening',
     async run(app) {
       await fileFirstNote(app);
-      await rotatePhone(app);
+      await app.rotateToLandscape();
       await startSecondNote(app);
     },
   },

@@ -1,6 +1,32 @@
-async function typeAndWait(app, text, expectedText) {
-  await app.typeNote(text);
-  await app.waitForText(expectedText);
+import { createLongTitledNote, createNote } from '../../../test/browser/notes';
+import { selectStandInServer } from '../../../test/browser/selectStandInServer';
+
+/** Creates a done, a skipped, a failed and a pending note. */
+async function createNoteInEachState(app) {
+  const doneNoteId = await createNote(app, ['Pick up the dry cleaning']);
+  await app.callService('notes.setNoteDone', doneNoteId, true);
+
+  await app.callService('settings.update', { aiEnabled: false });
+  await createNote(app, ['Ask if the Lisbon guide is back on the shelf yet']);
+  await app.callService('settings.update', { aiEnabled: true });
+
+  await selectStandInServer(app, 'crash');
+  await createNote(app, ['Fill up the tank']);
+
+  await selectStandInServer(app, 'stall');
+  await app.callService('capture.captureNote', {
+    text: 'Buy cat food',
+    source: 'voice',
+  });
+}
+
+async function createLongNotes(app) {
+  await createNote(app, ['اشتري الحليب والخبز من السوق في طريق العودة']);
+  await createLongTitledNote(app, [
+    'Call on September 30 at 10:30',
+    'Ask about the ferry',
+  ]);
+  await createNote(app, ['Received $10,000,000 for the company']);
 }
 
 async function fillTypeSheet(app, text) {
@@ -17,50 +43,23 @@ export const scenarios = [
     run: app => app.waitForText('Vet visit for Miso'),
   },
   {
-    name: 'banner-filed',
+    name: 'home-scrolled',
     hasSampleNotes: true,
-    run: app =>
-      typeAndWait(
-        app,
-        'Buy cat food, the salmon one, and get the big bag',
-        'Filed to Shopping',
-      ),
-  },
-  {
-    name: 'banner-merged',
-    hasSampleNotes: true,
+    prepare: app => app.callService('clock.setTime', '2027-01-13T14:00'),
     async run(app) {
-      await typeAndWait(app, 'Buy cat food', 'Filed to Shopping');
-      await typeAndWait(app, 'Need cat food, Miso is nearly out', 'Undo merge');
+      await app.getText('See all').hover();
+      await app.page.mouse.wheel(0, 228);
     },
   },
   {
-    name: 'banner-reminder',
-    run: app =>
-      typeAndWait(app, 'Call the plumber tomorrow at 3', 'Filed to Repairs'),
+    name: 'home-card-states',
+    prepare: createNoteInEachState,
+    run: app => app.waitForText('Organizing…'),
   },
   {
-    name: 'banner-past-time',
-    run: app =>
-      typeAndWait(app, 'Call the plumber today at 8am', 'Filed to Repairs'),
-  },
-  {
-    name: 'banner-ai-off',
-    prepare: app => app.callService('settings.update', { aiEnabled: false }),
-    run: app =>
-      typeAndWait(
-        app,
-        'Return the library books and ask if the Lisbon guide is back on the shelf yet',
-        'AI organizing is off',
-      ),
-  },
-  {
-    name: 'banner-offline',
-    async prepare(app) {
-      await app.callService('settings.update', { organizerMode: 'server' });
-      await app.callService('connectivity.setOnline', false);
-    },
-    run: app => typeAndWait(app, 'Buy cat food', 'Not filed yet'),
+    name: 'home-long-content',
+    prepare: createLongNotes,
+    run: app => app.waitForText('+$10,000,000.00'),
   },
   {
     name: 'type-sheet',

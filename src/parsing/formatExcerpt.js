@@ -13,7 +13,8 @@ export function applySentenceCase(text) {
 
 /** Formats part of a note as one capitalized line of at most `maxLength` characters. */
 export function formatExcerpt(excerpt, maxLength) {
-  return applySentenceCase(
-    truncateText(collapseWhitespace(excerpt), maxLength),
+  return truncateText(
+    applySentenceCase(collapseWhitespace(excerpt)),
+    maxLength,
   );
 }

@@ -60,7 +60,8 @@ function expectsReminder(time, isTask) {
  *   links: {raw: string, value: string}[],
  *   places: {raw: string, value: string}[],
  *   listItems: string[],
- * }} Every list is in spoken order, and every `raw` is a substring of `text`.
+ * }} `pastTimes` would have been reminders. Every list is in spoken order,
+ *   and every `raw` is a substring of `text`.
  */
 export function parseUtterance(text, options) {
   const {

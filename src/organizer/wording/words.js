@@ -1,5 +1,6 @@
 import { stem } from 'porter2';
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../../parsing/times/calendarWords';
+import { LETTER_RANGES } from '../../parsing/tokens/tokenizeText';
 import {
   AUXILIARY_VERBS,
   CONJUNCTIONS,
@@ -11,8 +12,7 @@ import {
 import { createWordSet } from '../../parsing/tokens/wordLists';
 import { PARTICLES } from './grammarWords';
 
-// Explicit ranges, because Babel expands \p{L} into a class that is slow without a JIT.
-const WORD = /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]+(?:'[a-z]+)?/g;
+const WORD = new RegExp(`[\\d${LETTER_RANGES}]+(?:'[a-z]+)?`, 'g');
 
 /** Lowercases `text` and straightens the apostrophes that phone keyboards curl. */
 export function normalizeCase(text) {

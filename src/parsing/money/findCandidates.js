@@ -1,8 +1,8 @@
 import { getWord } from '../tokens/tokenQueries';
+import { UNIT_WORDS } from '../tokens/vocabulary';
 import { CUE_KINDS } from './moneyCues';
 import { AMOUNT_TRAILERS } from './moneyWords';
 import { splitClauses } from './splitClauses';
-import { UNIT_WORDS } from '../tokens/vocabulary';
 
 /**
  * An amount with the context that decides whether it is money.

@@ -1,6 +1,5 @@
 import { includesAnyWord } from '../tokens/tokenQueries';
 import { createWordSet } from '../tokens/wordLists';
-
 import { CUE_KINDS } from './moneyCues';
 import {
   INCOME_NOUNS,

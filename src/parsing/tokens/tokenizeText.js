@@ -13,8 +13,13 @@ import { PREPOSITIONS } from './vocabulary';
  * @property {boolean} [isSpelled] A number that was written in words.
  */
 
-// Letters of the alphabetic and CJK scripts; the gap holds punctuation and symbols.
-const LETTER = '[a-z\\u00c0-\\u1fff\\u3040-\\ud7ff]';
+/**
+ * Letters of the alphabetic and CJK scripts; the gap holds punctuation and symbols.
+ * Babel would expand \p{L} into a class that is slow without a JIT.
+ */
+export const LETTER_RANGES = 'a-z\\u00c0-\\u1fff\\u3040-\\ud7ff';
+
+const LETTER = `[${LETTER_RANGES}]`;
 const NUMBER = '\\d+(?:[-–.:/]\\d+|,\\d{1,3}(?!\\d))*(?:(?:st|nd|rd|th)\\b)?';
 const DOTTED_MERIDIEM = '[ap]\\. ?m\\b\\.?';
 const WORD = `${LETTER}+(?:['’]${LETTER}+)*`;

@@ -6,7 +6,6 @@ import {
 import {
   getPrecedingWords,
   getWord,
-  isContentWord,
   isPluralNoun,
 } from '../../tokens/tokenQueries';
 import {
@@ -18,14 +17,10 @@ import { isAlphanumeric } from '../../tokens/tokenizeText';
 import { createWordSet } from '../../tokens/wordLists';
 import { isCurrencyName } from '../../money/currencies';
 import { isMoneyNoun } from '../../money/moneyWords';
-import { DAY_PARTS, isCalendarWord, isDayWord, MONTHS } from '../calendarWords';
+import { DAY_PARTS, isDayWord, MONTHS } from '../calendarWords';
 import { markWeakUnless } from '../timeFields';
-import {
-  CLOCK,
-  createExactClock,
-  endsInQuantity,
-  parseClock,
-} from './clockFormat';
+import { CLOCK, createExactClock, parseClock } from './clockFormat';
+import { endsInQuantity, precedesOtherContent } from './contextQueries';
 
 // A number with no am, pm or colon is a time only where its context says so.
 
@@ -47,10 +42,6 @@ const COMPACT_CLOCK = /^\d{3,4}$/;
 // "530" and "0800" are times; "350" and "1200" are more often temperatures and prices.
 const LIKELY_COMPACT_CLOCK = /^0|(?:15|30|45)$/;
 
-function precedesNoun({ nextToken }) {
-  return isContentWord(nextToken) && !isCalendarWord(nextToken.word);
-}
-
 /** "at 3", "at about 3" */
 function followsAt({ tokens, startIndex, previousWord }) {
   return (
@@ -66,7 +57,7 @@ function correctsEarlierHour(context) {
     words.some(
       (word, index) => /^\d/.test(word) && words[index + 1] === 'at',
     ) &&
-    !precedesNoun(context)
+    !precedesOtherContent(context)
   );
 }
 
@@ -81,7 +72,7 @@ function followsLoosePreposition(context) {
     previousWord === 'by' &&
     /^\d+$/.test(getWord(tokens, startIndex - 2)) &&
     !MONTHS.has(getWord(tokens, startIndex - 3));
-  return hasPreposition && !isDimension && !precedesNoun(context);
+  return hasPreposition && !isDimension && !precedesOtherContent(context);
 }
 
 /** "alarm for 7", "book it for six thirty"; not "table for 7". */
@@ -89,7 +80,7 @@ function followsAlarmWording(context, clockText) {
   const { tokens, startIndex, previousWord } = context;
   return (
     previousWord === 'for' &&
-    !precedesNoun(context) &&
+    !precedesOtherContent(context) &&
     getPrecedingWords(tokens, startIndex, clockText.includes(' ') ? 8 : 3).some(
       word => ALARM_WORDS.has(word),
     )
@@ -135,7 +126,7 @@ function followsDay(context, clockText) {
   return (
     isAfterDay &&
     !isPriceLike &&
-    !precedesNoun(context) &&
+    !precedesOtherContent(context) &&
     !isInPastTense(context.tokens, context.startIndex, context.endIndex)
   );
 }

@@ -1,17 +1,10 @@
 import { Meridiem } from 'chrono-node/en';
-import { isCurrencyName, MINOR_UNIT_WORDS } from '../../money/currencies';
-import { isPerUnit } from '../../tokens/tokenQueries';
-import { UNIT_WORDS } from '../../tokens/vocabulary';
-import { createWordSet } from '../../tokens/wordLists';
 
 /** One capture group: "7", "7:30", "7.30", "730", "7 30" or "7 oh 5". */
 export const CLOCK = '(\\d\\d?(?:[:. ]?[0-5]\\d(?::\\d\\d)?| oh? \\d)?)';
 /** One capture group: "a" or "p". */
 export const MERIDIEM = '([ap]) ?m';
 
-const QUANTITY_SUFFIXES = createWordSet(
-  'of out per k more other different separate',
-);
 const CLOCK_PARTS = /^(\d\d??)(?:[:. ]?(\d\d)(?::\d\d)?| oh? (\d))?$/;
 
 /** Returns the components of a 24-hour time; hour 24 is the midnight that ends a day. */
@@ -44,15 +37,4 @@ export function parseClock(clockText, meridiemLetter) {
       : createExactClock(hour, minute);
   }
   return { hour, minute };
-}
-
-/** Whether what follows the match makes its last number a quantity: "5 miles", "3.45 a gallon", "one of". */
-export function endsInQuantity({ tokens, endIndex, nextWord }) {
-  return (
-    UNIT_WORDS.has(nextWord) ||
-    MINOR_UNIT_WORDS.has(nextWord) ||
-    isCurrencyName(nextWord) ||
-    QUANTITY_SUFFIXES.has(nextWord) ||
-    isPerUnit(tokens, endIndex)
-  );
 }

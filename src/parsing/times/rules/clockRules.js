@@ -4,13 +4,8 @@ import { IDENTIFIER_WORDS } from '../../tokens/vocabulary';
 import { createWordMap, createWordSet } from '../../tokens/wordLists';
 import { isDayWord, MONTHS } from '../calendarWords';
 import { markWeakUnless } from '../timeFields';
-import {
-  CLOCK,
-  createExactClock,
-  endsInQuantity,
-  MERIDIEM,
-  parseClock,
-} from './clockFormat';
+import { CLOCK, createExactClock, MERIDIEM, parseClock } from './clockFormat';
+import { endsInQuantity } from './contextQueries';
 
 const CLOCK_PREPOSITIONS = createWordSet(
   'at by around about before after until for to from',

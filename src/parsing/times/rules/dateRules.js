@@ -1,11 +1,6 @@
 import { casual, GB } from 'chrono-node/en';
 import { TASK_VERBS } from '../../intent/taskWording';
-import {
-  getWord,
-  isContentWord,
-  isNumber,
-  isPluralNoun,
-} from '../../tokens/tokenQueries';
+import { getWord, isNumber, isPluralNoun } from '../../tokens/tokenQueries';
 import {
   AUXILIARY_VERBS,
   CLOCK_SUFFIXES,
@@ -13,9 +8,9 @@ import {
 } from '../../tokens/vocabulary';
 import { createWordSet } from '../../tokens/wordLists';
 import { isCurrencyName } from '../../money/currencies';
-import { isCalendarWord, MONTH, MONTHS, WEEKDAYS } from '../calendarWords';
+import { MONTH, MONTHS, WEEKDAYS } from '../calendarWords';
 import { getStated, markWeakUnless } from '../timeFields';
-import { endsInQuantity } from './clockFormat';
+import { endsInQuantity, precedesOtherContent } from './contextQueries';
 
 // Each numeric date runs all of chrono's own parsers, which is slow on Hermes.
 const MAX_NUMERIC_DATE_COUNT = 50;
@@ -48,12 +43,11 @@ function createDate(monthName, dayText, yearText) {
   return yearText ? { ...date, year: Number(yearText.replace(' ', '')) } : date;
 }
 
-function precedesNoun({ nextToken, nextWord }) {
+function precedesNoun(context) {
   return (
-    isContentWord(nextToken) &&
-    !isNumber(nextToken) &&
-    !isCalendarWord(nextWord) &&
-    !TASK_VERBS.has(nextWord)
+    precedesOtherContent(context) &&
+    !isNumber(context.nextToken) &&
+    !TASK_VERBS.has(context.nextWord)
   );
 }
 

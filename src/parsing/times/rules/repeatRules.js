@@ -5,7 +5,6 @@ import { DETERMINERS, REMINDER_WORDS } from '../../tokens/vocabulary';
 import { createWordMap } from '../../tokens/wordLists';
 import {
   DAY_PART,
-  isCalendarWord,
   MONTH,
   MONTHS,
   WEEKDAY,
@@ -13,6 +12,7 @@ import {
   WEEKDAYS,
 } from '../calendarWords';
 import { markWeakUnless, TAGS } from '../timeFields';
+import { precedesOtherContent } from './contextQueries';
 
 const FREQUENCIES = createWordMap([
   ['daily', 'day daily everyday nightly'],
@@ -56,15 +56,11 @@ function readWorkingWeek([every], { previousWord }) {
 }
 
 /** "take it daily", "a weekly reminder"; not "the weekly report" or "$15 monthly". */
-function readFrequencyAdverb(
-  [adverb],
-  { tokens, startIndex, previousWord, nextToken, nextWord },
-) {
+function readFrequencyAdverb([adverb], context) {
+  const { tokens, startIndex, previousWord, nextToken, nextWord } = context;
   const isAdjective =
     DETERMINERS.has(previousWord) ||
-    (isContentWord(nextToken) &&
-      !isNumber(nextToken) &&
-      !isCalendarWord(nextWord));
+    (precedesOtherContent(context) && !isNumber(nextToken));
   const isRate =
     isCurrencyName(previousWord) ||
     isCurrencyName(getWord(tokens, startIndex - 2));

@@ -16,7 +16,7 @@ import { groupBy } from '../../src/utils/collections';
 import { WORD_VECTORS_PATH, readTrainingData } from './trainingData';
 
 /** With the weights, this many words fill the model's 4 MB budget. */
-const VOCABULARY_SIZE = 48_000;
+const VOCABULARY_SIZE = 50_000;
 
 /** Words this frequent are all kept; among rarer ones, most are names from the news. */
 const FREQUENT_WORD_COUNT = 12_000;

@@ -1,6 +1,7 @@
 import { BUILT_IN_NOTEBOOKS } from '../../src/constants/notebooks';
 import {
   MAX_KEYWORD_WORD_COUNT,
+  computeLengthFactor,
   extractFeatures,
   getKeywordKey,
 } from '../../src/organizer/classifier/extractFeatures';
@@ -27,13 +28,13 @@ const FEATURE_KINDS = {
   T: { value: 1, minCount: 1 },
   N: { value: 0.8, minCount: 2 },
   F: { value: 0.4, minCount: 3 },
-  B: { value: 0.6, minCount: 2 },
+  B: { value: 0.6, minCount: 3 },
   K: { value: 0.5, minCount: 1 },
-  L: { value: 0.25, minCount: 3 },
+  L: { value: 0.25, minCount: 6 },
 };
 
 /** A bare keyword is less like a real note than an example is. */
-const KEYWORD_IMPORTANCE = 0.4;
+const KEYWORD_IMPORTANCE = 0.8;
 
 /** The score that one step of a stored weight stands for. */
 const FEATURE_SCALE = 0.08;
@@ -71,6 +72,24 @@ function encodeFeatureRow(feature, weights) {
   );
 }
 
+function createSample(
+  { words, features, label, importance },
+  inputIndexes,
+  wordVectors,
+) {
+  const vectorInputs = wordVectors
+    .embedWords(selectTopicWords(words))
+    .map((value, index) => ({ index, value }));
+  const lengthFactor = computeLengthFactor(words);
+  const featureInputs = features
+    .filter(feature => inputIndexes.has(feature))
+    .map(feature => ({
+      index: inputIndexes.get(feature),
+      value: FEATURE_KINDS[feature[0]].value * lengthFactor,
+    }));
+  return { inputs: [...vectorInputs, ...featureInputs], label, importance };
+}
+
 /** Trains on lists of `{words, label}`, and returns the weights that `createClassifier` opens. */
 export function trainClassifier({ examples, keywords, wordVectors }) {
   const keywordTable = buildKeywordTable(keywords);
@@ -95,21 +114,9 @@ export function trainClassifier({ examples, keywords, wordVectors }) {
       (feature, index) => [feature, VECTOR_SIZE + index],
     ),
   );
-  const samples = notes.map(({ words, features, label, importance }) => ({
-    label,
-    importance,
-    inputs: [
-      ...wordVectors
-        .embedWords(selectTopicWords(words))
-        .map((value, index) => ({ index, value })),
-      ...features
-        .filter(feature => inputIndexes.has(feature))
-        .map(feature => ({
-          index: inputIndexes.get(feature),
-          value: FEATURE_KINDS[feature[0]].value,
-        })),
-    ],
-  }));
+  const samples = notes.map(note =>
+    createSample(note, inputIndexes, wordVectors),
+  );
   const weights = trainSoftmax(samples, {
     inputCount: VECTOR_SIZE + inputIndexes.size,
     labelCount: BUILT_IN_NOTEBOOKS.length,

@@ -2,13 +2,13 @@ import seedrandom from 'seedrandom';
 import { computeSoftmax } from '../../src/organizer/classifier/createClassifier';
 
 const EPOCH_COUNT = 20;
-const INITIAL_LEARNING_RATE = 0.2;
+const INITIAL_LEARNING_RATE = 0.25;
 
 /** Limits the first steps of a weight, before it has a history of gradients. */
 const ADAGRAD_DAMPING = 0.3;
 
 /** Hiding inputs at random spreads the weight over all the evidence in a note. */
-const DROPOUT_RATE = 0.2;
+const DROPOUT_RATE = 0.25;
 
 function shuffleSamples(samples, random) {
   return samples

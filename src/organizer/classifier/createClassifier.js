@@ -2,7 +2,7 @@ import { stem } from 'porter2';
 import { createWordMap } from '../../parsing/tokens/wordLists';
 import { selectTopicWords } from '../wording/words';
 import { correctSpelling } from './correctSpelling';
-import { extractFeatures } from './extractFeatures';
+import { computeLengthFactor, extractFeatures } from './extractFeatures';
 import { decodeWeight } from './quantization';
 import { openRowTable } from './rowTable';
 import { computeDotProduct } from './wordVectors';
@@ -11,11 +11,11 @@ import { computeDotProduct } from './wordVectors';
 const MAX_WORD_COUNT = 40;
 
 /**
- * The examples are about evenly spread over notebooks, and real notes are not.
+ * Corrects for notebooks whose share of real notes differs from their share of the examples.
  * Expenses is lowest because a note with an amount never reaches the classifier.
  */
 const LOG_PRIORS = createWordMap([
-  [0.4, 'Shopping Work Home Calls Errands Health Tech Events'],
+  [0.4, 'Shopping Home Calls Errands Health Tech Events'],
   [-0.4, 'Reading Ideas Journal Music Watchlist Hobbies Kids'],
   [-1, 'Expenses'],
 ]);
@@ -52,11 +52,12 @@ export function createClassifier(weights, wordVectors) {
     const rows = extractFeatures(words, findKeywordRow)
       .map(findFeatureRow)
       .filter(Boolean);
+    const featureScale = weights.featureScale * computeLengthFactor(words);
     const scores = weights.vectorWeights.map(
       (vectorWeights, index) =>
         (LOG_PRIORS.get(weights.notebooks[index]) ?? 0) +
         computeDotProduct(vectorWeights, vector) +
-        weights.featureScale *
+        featureScale *
           rows.reduce((sum, row) => sum + decodeWeight(row, index), 0),
     );
     const probabilities = computeSoftmax(scores);

@@ -5,6 +5,17 @@ export const MAX_KEYWORD_WORD_COUNT = 3;
 /** The stemmer removes these, though "parking" is no park and a presentation no present. */
 const NOUN_SUFFIX = /(?:ing|ation|ant|ment)s?$/;
 
+const TYPICAL_TOPIC_WORD_COUNT = 2.5;
+
+/** Between summing the evidence of a note's words (0) and averaging it (1). */
+const LENGTH_EXPONENT = 0.35;
+
+/** Returns how much each feature of `words` counts: more in a terse note, and less in a long one. */
+export function computeLengthFactor(words) {
+  const topicWordCount = Math.max(1, selectTopicWords(words).length);
+  return (TYPICAL_TOPIC_WORD_COUNT / topicWordCount) ** LENGTH_EXPONENT;
+}
+
 /** Returns the key of a phrase in the keyword table. */
 export function getKeywordKey(stems) {
   return stems.join('_');

@@ -41,13 +41,13 @@ function readBundle(bundlePath, sourceMapPath) {
   };
 }
 
-function buildBundle(platform, bundlePath) {
+function buildBundle(entryFile, platform, bundlePath) {
   const sourceMapPath = `${bundlePath}.map`;
   runReactNative([
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
-    '--entry-file=index.js',
+    `--entry-file=${entryFile}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
@@ -75,7 +75,7 @@ function compileBytecode(bundlePath) {
 /** Builds and compiles the release bundle of `platform`, prints its sizes and returns error messages. */
 export function checkBundle(platform, outputDirectory) {
   const bundlePath = path.join(outputDirectory, `${platform}.js`);
-  const bundle = buildBundle(platform, bundlePath);
+  const bundle = buildBundle('index.js', platform, bundlePath);
 
   const totalSize = formatMegabytes(bundle.totalBytes);
   const codeSize = formatMegabytes(getCodeBytes(bundle));
@@ -91,4 +91,11 @@ export function checkBundle(platform, outputDirectory) {
   }
 
   return findBundleErrors(bundle).map(error => `${platform} bundle: ${error}`);
+}
+
+/** Bundles the entry of debug builds, in release mode to reuse Metro's cache. Throws when that fails. */
+export function checkDebugEntry(outputDirectory) {
+  const bundlePath = path.join(outputDirectory, 'debug.js');
+  const { modules } = buildBundle('dev/nativeEntry.js', 'android', bundlePath);
+  console.log(`Debug entry: ${modules.length} modules`);
 }

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { checkBundle } from './checkBundle';
+import { checkBundle, checkDebugEntry } from './checkBundle';
 import { checkNativeDependencies } from './checkNativeDependencies';
 import { checkXcodeProject } from './checkXcodeProject';
 
@@ -21,6 +21,7 @@ try {
   reportErrors(checkNativeDependencies(outputDirectory));
   reportErrors(checkBundle('ios', outputDirectory));
   reportErrors(checkBundle('android', outputDirectory));
+  checkDebugEntry(outputDirectory);
 } finally {
   fs.rmSync(outputDirectory, { recursive: true });
 }

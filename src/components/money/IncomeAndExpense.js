@@ -3,7 +3,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { IconLabel } from '../common/IconLabel';
-import { AmountText, CARD_CONTENT_WIDTH_POINTS } from './AmountText';
+import { AmountText } from './AmountText';
 
 /** The two cells below a running total, stacked when either needs over half the width. `total` is a `CurrencyTotal`. */
 export function IncomeAndExpense({ total }) {
@@ -34,7 +34,7 @@ function AmountCell({ icon, label, ...amountProps }) {
       <IconLabel icon={icon} label={label} />
       <AmountText
         variant="headline"
-        maxWidth={CARD_CONTENT_WIDTH_POINTS}
+
         {...amountProps}
       />
     </View>
@@ -52,7 +52,7 @@ const buildStyles = ({ colors }) => ({
   },
   cell: {
     flexGrow: 1,
-    minWidth: '49%',
+    minWidth: '49.8%',
     gap: 1,
     paddingLeft: 16,
     paddingRight: 8,

@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme/layout';
-import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { NotebookBadge } from './NotebookBadge';
+import { NotebookGridName } from './NotebookGridName';
 
 /** One notebook in the Move sheet's grid. */
 export function MoveTarget({ notebook, isSelected, onPress, style }) {
@@ -19,14 +19,12 @@ export function MoveTarget({ notebook, isSelected, onPress, style }) {
       style={[styles.cell, isSelected && styles.selectedCell, style]}
     >
       <NotebookBadge notebook={notebook} />
-      <AppText
+      <NotebookGridName
+        name={notebook.name}
         variant="caption"
         color={isSelected ? 'primary' : 'textPrimary'}
         align="center"
-        numberOfLines={2}
-      >
-        {notebook.name}
-      </AppText>
+      />
       {isSelected && (
         <View style={styles.checkMark}>
           <Icon icon={Check} color="onPrimary" size={11} strokeWidth={3} />

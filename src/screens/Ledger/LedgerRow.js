@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     flexBasis: '100%',
     alignItems: 'flex-start',
     paddingTop: 12,
+    paddingRight: 14,
     paddingBottom: 0,
   },
   text: { flex: 1 },

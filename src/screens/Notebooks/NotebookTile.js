@@ -3,6 +3,7 @@ import { AppText } from '../../components/common/AppText';
 import { buildCardStyle } from '../../components/common/Card';
 import { Touchable } from '../../components/common/Touchable';
 import { NotebookBadge } from '../../components/notebook/NotebookBadge';
+import { NotebookGridName } from '../../components/notebook/NotebookGridName';
 import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme/layout';
 import { formatCount } from '../../utils/text';
@@ -31,14 +32,11 @@ export function NotebookTile({ notebook, onPress }) {
           </AppText>
         )}
       </View>
-      <AppText
+      <NotebookGridName
+        name={name}
         variant="label"
         color={noteCount > 0 ? 'textPrimary' : 'textSecondary'}
-        numberOfLines={2}
-        style={styles.name}
-      >
-        {name}
-      </AppText>
+      />
     </Touchable>
   );
 }
@@ -51,13 +49,14 @@ const buildStyles = theme => ({
     gap: 8,
     minHeight: 100,
     padding: 12,
+    // Lets "Paperwork" stay on one line in the narrowest tile.
+    paddingRight: 2,
     borderRadius: radii.tile,
   },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    paddingRight: 10,
   },
-  // Lets "Paperwork" stay on one line in the narrowest tile.
-  name: { marginRight: -10 },
 });

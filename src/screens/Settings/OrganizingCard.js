@@ -7,6 +7,7 @@ import { Divider } from '../../components/common/Divider';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSettings } from '../../hooks/useSettings';
 import { OrganizingServerRow } from './OrganizingServerRow';
 import { OrganizingSwitch } from './OrganizingSwitch';
@@ -26,6 +27,7 @@ const HINTS = {
 export function OrganizingCard({ style }) {
   const { settings } = useServices();
   const { aiEnabled, organizerMode } = useSettings();
+  const isLargeText = useIsLargeText();
   const update = useAction(settings.update);
   const activeMode = aiEnabled ? organizerMode : 'off';
 
@@ -42,6 +44,7 @@ export function OrganizingCard({ style }) {
             options={MODE_OPTIONS}
             value={organizerMode}
             onChange={mode => update.run({ organizerMode: mode })}
+            style={isLargeText && styles.stackedOptions}
           />
         )}
         <AppText variant="footnote" color="textSecondary" style={styles.hint}>
@@ -60,5 +63,6 @@ export function OrganizingCard({ style }) {
 
 const styles = StyleSheet.create({
   mode: { gap: 10, paddingHorizontal: 14, paddingBottom: 14 },
+  stackedOptions: { flexDirection: 'column' },
   hint: { paddingHorizontal: 2 },
 });

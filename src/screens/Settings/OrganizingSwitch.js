@@ -7,6 +7,7 @@ import Animated, {
 import { AppText } from '../../components/common/AppText';
 import { IconBadge } from '../../components/common/IconBadge';
 import { TouchableRow } from '../../components/common/TouchableRow';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { radii } from '../../theme/layout';
 import { createTiming, durationsMs } from '../../theme/motion';
@@ -20,6 +21,7 @@ const THUMB_TIMING = createTiming(durationsMs.check);
 /** The whole row is the switch. */
 export function OrganizingSwitch({ isOn, onChange }) {
   const styles = useStyles(buildStyles);
+  const isLargeText = useIsLargeText();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, THUMB_TIMING) },
@@ -33,7 +35,7 @@ export function OrganizingSwitch({ isOn, onChange }) {
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <IconBadge icon={Sparkles} />
+      {!isLargeText && <IconBadge icon={Sparkles} />}
       <View style={styles.text}>
         <AppText variant="label">AI organizing</AppText>
         <AppText variant="footnote" color="textSecondary">

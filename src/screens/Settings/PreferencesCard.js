@@ -1,22 +1,16 @@
-import Bell from 'lucide-react-native/icons/bell';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Coins from 'lucide-react-native/icons/coins';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import { useState } from 'react';
 import { Card } from '../../components/common/Card';
 import { MenuSheet } from '../../components/common/MenuSheet';
 import { CurrencySheet } from '../../components/money/CurrencySheet';
 import { getCurrencyName } from '../../constants/currencies';
+import { REVIEW_PERIOD_OPTIONS } from '../../constants/reviewPeriods';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useSettings } from '../../hooks/useSettings';
 import { PreferenceRow } from './PreferenceRow';
-
-const CADENCE_OPTIONS = [
-  { value: 'week', label: 'Weekly' },
-  { value: 'month', label: 'Monthly' },
-];
+import { ReminderTimeRow } from './ReminderTimeRow';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'Automatic', detail: 'Follows your phone' },
@@ -24,64 +18,45 @@ const APPEARANCE_OPTIONS = [
   { value: 'dark', label: 'Dark' },
 ];
 
-// On a fixed date, because today may skip an hour for daylight saving.
-const listHourOptions = ({ formatTime }) =>
-  Array.from({ length: 24 }, (_value, hour) => ({
-    value: hour,
-    label: formatTime(new Date(2025, 0, 15, hour).getTime()),
-  }));
-
 function ChoiceRow({ icon, label, title, accent, options, value, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const items = options.map(option => ({
+    label: option.label,
+    detail: option.detail,
+    isSelected: option.value === value,
+    onPress: () => onChange(option.value),
+  }));
   return (
-    <>
-      <PreferenceRow
-        icon={icon}
-        label={label}
-        value={options.find(option => option.value === value).label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <PreferenceRow
+      icon={icon}
+      label={label}
+      value={items.find(item => item.isSelected).label}
+      renderSheet={closeSheet => (
         <MenuSheet
           title={title}
           accent={accent}
-          items={options.map(option => ({
-            label: option.label,
-            detail: option.detail,
-            isSelected: option.value === value,
-            onPress: () => onChange(option.value),
-          }))}
-          onClose={() => setIsOpen(false)}
+          items={items}
+          onClose={closeSheet}
         />
       )}
-    </>
+    />
   );
 }
 
 function CurrencyRow({ value, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <PreferenceRow
-        icon={Coins}
-        label="Currency"
-        value={getCurrencyName(value)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <CurrencySheet
-          value={value}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
+    <PreferenceRow
+      icon={Coins}
+      label="Currency"
+      value={getCurrencyName(value)}
+      renderSheet={closeSheet => (
+        <CurrencySheet value={value} onSelect={onChange} onClose={closeSheet} />
       )}
-    </>
+    />
   );
 }
 
 export function PreferencesCard({ style }) {
   const settings = useSettings();
-  const formatter = useFormatter();
   const update = useAction(useServices().settings.update);
   return (
     <Card dividerInset={48} style={style}>
@@ -90,16 +65,11 @@ export function PreferencesCard({ style }) {
         label="Review schedule"
         title="Review"
         accent="schedule"
-        options={CADENCE_OPTIONS}
+        options={REVIEW_PERIOD_OPTIONS}
         value={settings.reviewCadence}
         onChange={reviewCadence => update.run({ reviewCadence })}
       />
-      <ChoiceRow
-        icon={Bell}
-        label="Default reminder time"
-        title="Default reminder"
-        accent="time"
-        options={listHourOptions(formatter)}
+      <ReminderTimeRow
         value={settings.defaultReminderHour}
         onChange={defaultReminderHour => update.run({ defaultReminderHour })}
       />

@@ -1,29 +1,30 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Mic from 'lucide-react-native/icons/mic';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
-import { IconBadge } from '../../components/common/IconBadge';
+import { InfoCard } from '../../components/common/InfoCard';
+
+const ROWS = [
+  {
+    icon: ShieldCheck,
+    hue: 'green',
+    title: 'Kept on this phone',
+    detail: 'Your notes and photos are stored only here, with no account.',
+  },
+  {
+    icon: Mic,
+    hue: 'blue',
+    title: 'Your voice stays private',
+    detail: 'Audio is never saved or sent. Text is sent only in Server mode.',
+  },
+  {
+    icon: CloudOff,
+    hue: 'amber',
+    title: 'No automatic backup',
+    detail:
+      'Your phone’s cloud backup skips Saykeep, so use Back up to keep a copy.',
+  },
+];
 
 export function PrivacyCard({ style }) {
-  return (
-    <Card accessible style={[styles.card, style]}>
-      <IconBadge icon={ShieldCheck} />
-      <View style={styles.text}>
-        <AppText variant="label">Kept on this phone</AppText>
-        <AppText variant="footnote" color="textSecondary">
-          Your notes and photos are stored only here, with no account. Audio is
-          never saved or sent, and text is sent only in Server mode.
-        </AppText>
-        <AppText variant="footnote" color="textSecondary">
-          Your phone’s cloud backup skips Saykeep, so use Back up to keep a
-          copy.
-        </AppText>
-      </View>
-    </Card>
-  );
+  return <InfoCard rows={ROWS} style={style} />;
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 12, padding: 14 },
-  text: { flex: 1, gap: 6 },
-});

@@ -9,7 +9,7 @@ async function openSettings(services) {
   return appServices;
 }
 
-async function createPhoneWithNote(settings) {
+async function createServicesWithNote(settings) {
   const services = await createTestServices({ settings });
   await createRichNote(services);
   return services;
@@ -18,7 +18,7 @@ async function createPhoneWithNote(settings) {
 /** Opens the summary of a backup from a phone that counts in euros. */
 async function openRestoreSheet() {
   const file = await createBackupFile(
-    await createPhoneWithNote({ currency: 'EUR' }),
+    await createServicesWithNote({ currency: 'EUR' }),
   );
   const services = await openSettings();
   services.documentPicker.dialogs.setFileToOpen(file);
@@ -54,7 +54,7 @@ test('the reminder time follows a 24-hour clock', async () => {
 });
 
 test('a running backup shows its progress', async () => {
-  const services = await openSettings(await createPhoneWithNote());
+  const services = await openSettings(await createServicesWithNote());
   jest
     .spyOn(services.archive, 'createArchive')
     .mockReturnValue(new Promise(() => {}));
@@ -69,7 +69,7 @@ test('a running backup shows its progress', async () => {
 });
 
 test('a backup tells the user about a photo that it left out', async () => {
-  const services = await openSettings(await createPhoneWithNote());
+  const services = await openSettings(await createServicesWithNote());
   await services.fileSystem.deletePath('/app/documents/photos');
 
   await pressControl('Back up');
@@ -119,7 +119,7 @@ test.each([
   ['Notes, Markdown', 'Saykeep-notes-2027-01-13.md'],
   ['Ledger, CSV spreadsheet', 'Saykeep-ledger-2027-01-13.csv'],
 ])('exporting "%s" saves %s', async (label, expectedName) => {
-  const services = await openSettings(await createPhoneWithNote());
+  const services = await openSettings(await createServicesWithNote());
 
   await pressControl('Export');
   await pressControl(label);
@@ -131,7 +131,7 @@ test.each([
 });
 
 test('Delete everything removes the notes', async () => {
-  const services = await openSettings(await createPhoneWithNote());
+  const services = await openSettings(await createServicesWithNote());
 
   await pressControl('Delete all data');
   await pressControl('Delete everything');
@@ -141,7 +141,7 @@ test('Delete everything removes the notes', async () => {
 });
 
 test('after Back up first, the question returns with nothing deleted', async () => {
-  const services = await openSettings(await createPhoneWithNote());
+  const services = await openSettings(await createServicesWithNote());
 
   await pressControl('Delete all data');
   await pressControl('Back up first');

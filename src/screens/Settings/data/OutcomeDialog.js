@@ -1,11 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
 import { Button } from '../../../components/common/Button';
 import { Dialog } from '../../../components/common/Dialog';
 import { Notice } from '../../../components/common/Notice';
-import { useServices } from '../../../context/ServicesContext';
 
 /**
  * How a backup, restore or export ended.
@@ -19,13 +17,7 @@ import { useServices } from '../../../context/ServicesContext';
 
 /** @param {{outcome: Outcome, onClose: () => void}} props */
 export function OutcomeDialog({ outcome, onClose }) {
-  const { screenReader } = useServices();
   const { title, message, isFailure, warning } = outcome;
-
-  useEffect(() => {
-    screenReader.announce(`${title}. ${message}`);
-  }, [screenReader, title, message]);
-
   return (
     <Dialog
       icon={isFailure ? CircleAlert : CircleCheck}

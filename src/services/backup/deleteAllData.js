@@ -31,11 +31,12 @@ async function deleteRemnants({
  * An organizer's late reply finds its note gone, and is dropped.
  */
 export async function deleteAllData(dependencies) {
-  const { database, keyValueStore, server } = dependencies;
+  const { database, keyValueStore, server, speech } = dependencies;
   await keyValueStore.setItem(PENDING_STORAGE_KEY, 'true');
   // Before the rows, so that an app that looks empty never holds the key.
   await server.deleteKey();
   await database.runInTransaction(backupRepository.deleteUserRows);
+  speech.clearUnsavedNotes();
   await deleteRemnants(dependencies);
 }
 

@@ -8,6 +8,7 @@ import {
 import { createTestServices } from '../../../test/helpers/createTestServices';
 import { installVoiceModel } from '../../../test/helpers/installVoiceModel';
 import { createNote } from '../../../test/helpers/notes';
+import { createVoiceServices, sayPhrase } from '../../../test/helpers/speech';
 import { getReviewRange } from '../review/reviewRange';
 
 const generateReview = ({ review, clock }) =>
@@ -117,3 +118,17 @@ test.each([
     expect(readStoredData(services)).toEqual(await readEmptyData());
   },
 );
+
+test('a dictation that is waiting to be saved again is discarded', async () => {
+  const services = await createVoiceServices();
+  services.writeFaults.fillDisk();
+  const dictation = services.speech.dictateNote();
+  await sayPhrase(services, 'Zanzibar visa');
+  services.speech.release();
+  await dictation;
+  services.writeFaults.clear();
+
+  await services.backup.deleteAllData();
+
+  expect(services.speech.unsavedNotesStore.getState().notes).toEqual([]);
+});

@@ -1,17 +1,17 @@
 import { backupRepository } from '../../database/repositories/backupRepository';
 import { MAX_VARIABLE_COUNT } from '../../database/sql';
 import { groupBy, splitIntoChunks } from '../../utils/collections';
-import { CHILD_TABLES } from './childTables';
+import { NOTE_CHILD_TABLES } from '../notes/noteChildTables';
 
 const ROW_QUERIES = [
   { key: 'utterances', listRows: backupRepository.listUtterancesByNotes },
-  ...CHILD_TABLES.map(({ key, repository }) => ({
+  ...NOTE_CHILD_TABLES.map(({ key, repository }) => ({
     key,
     listRows: repository.listByNotes,
   })),
 ];
 
-/** Loads every note, newest first, with its `utterances` and all its rows of `CHILD_TABLES`. */
+/** Loads every note, newest first, with its `utterances` and all its rows of `NOTE_CHILD_TABLES`. */
 export async function loadAllNotes(connection) {
   const notes = await backupRepository.listNotes(connection);
   for (const chunk of splitIntoChunks(notes, MAX_VARIABLE_COUNT)) {

@@ -2,7 +2,7 @@ import { backupRepository } from '../../database/repositories/backupRepository';
 import { notebookRepository } from '../../database/repositories/notebookRepository';
 import { sumBy } from '../../utils/collections';
 import { createPhotoStorage, PHOTO_DIRECTORY } from '../photos/photoStorage';
-import { countPhotos } from './childTables';
+import { countPhotos } from './noteRows';
 import { checkBackupSize, checkEntries } from './format/checkEntries';
 import { NOTE_DIRECTORY } from './format/layout';
 import { serializeBackup } from './format/serializeBackup';

@@ -16,6 +16,8 @@ export function createCaptureService(dependencies) {
    * @param {'voice'|'keyboard'} capture.source
    * @param {string} [capture.noteId] Adds the text to this note.
    * @param {string} [capture.draftId] Deletes this draft in the same transaction.
+   * @param {number} [capture.capturedAt] For text that was captured earlier.
+   * @param {boolean} [capture.isLocalOnly] Whether AI was off at `capturedAt`.
    * @returns {Promise<{noteId: string, utteranceId: string}>}
    */
   async function captureNote(capture) {

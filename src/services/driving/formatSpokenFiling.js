@@ -1,6 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { INBOX_NOTEBOOK_ID } from '../../constants/notebooks';
+import { SIGN_NAMES } from '../money/validateEntry';
 
 /**
  * Words a filing to be heard: "Filed to Car. Reminder tomorrow at 8 AM."
@@ -51,5 +52,5 @@ function formatTime(timestamp, formatter) {
 }
 
 function formatAmount({ sign, amountMinor, currency }, formatter) {
-  return `${sign > 0 ? 'Income' : 'Expense'} of ${formatter.formatMoney(amountMinor, currency)}.`;
+  return `${SIGN_NAMES[sign]} of ${formatter.formatMoney(amountMinor, currency)}.`;
 }

@@ -103,9 +103,14 @@ describe('on this phone', () => {
     );
   });
 
-  test('a review is due until it is generated', async () => {
+  test('a review is due for a period with notes', async () => {
     const services = await createServicesWithWeek();
+
     expect(await services.review.isReviewDue(LAST_WEEK)).toBe(true);
+  });
+
+  test('no review is due once it is generated', async () => {
+    const services = await createServicesWithWeek();
 
     await services.review.generateReview(LAST_WEEK);
 

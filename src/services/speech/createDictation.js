@@ -5,9 +5,10 @@ import { createId } from '../../utils/createId';
  * Turns a recording into a note. Text is stored as a draft at each pause, and a
  * note that cannot be saved stays in `unsavedNotesStore` until the user decides.
  *
- * @typedef {{draftId: string, noteId?: string, text: string, capturedAt: number, errorMessage: string}} UnsavedNote
+ * @typedef {{draftId: string, noteId?: string, text: string, capturedAt: number,
+ *   isLocalOnly: boolean, errorMessage: string}} UnsavedNote
  */
-export function createDictation({ capture, errors }, listen) {
+export function createDictation({ capture, errors, settings }, listen) {
   const unsavedNotesStore = createStore(() => ({ notes: [] }));
 
   // A failed draft must not interrupt the speaker; the final save reports a lasting fault.
@@ -16,8 +17,8 @@ export function createDictation({ capture, errors }, listen) {
       .saveDraft({ id: draftId, source: 'voice', noteId, text })
       .catch(errors.logError);
 
-  const saveNote = ({ draftId, noteId, text, capturedAt }) =>
-    capture.captureNote({ source: 'voice', draftId, noteId, text, capturedAt });
+  const saveNote = ({ errorMessage, ...note }) =>
+    capture.captureNote({ ...note, source: 'voice' });
 
   function removeUnsavedNote(note) {
     unsavedNotesStore.setState(({ notes }) => ({
@@ -59,7 +60,13 @@ export function createDictation({ capture, errors }, listen) {
       }
       return { outcome, saved: null };
     }
-    const note = { draftId, noteId, text, capturedAt: endedAt };
+    const note = {
+      draftId,
+      noteId,
+      text,
+      capturedAt: endedAt,
+      isLocalOnly: !settings.get().aiEnabled,
+    };
     try {
       return { outcome, saved: await saveNote(note) };
     } catch (error) {
@@ -85,5 +92,6 @@ export function createDictation({ capture, errors }, listen) {
     dictateNote,
     retryUnsavedNote,
     discardUnsavedNote,
+    clearUnsavedNotes: () => unsavedNotesStore.setState({ notes: [] }),
   };
 }

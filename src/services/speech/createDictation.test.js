@@ -159,6 +159,17 @@ describe('a failed save', () => {
     ]);
   });
 
+  test('of words dictated with AI off keeps them local when it is retried with AI on', async () => {
+    services.writeFaults.fillDisk();
+    await dictateNote('Call the therapist');
+    services.writeFaults.clear();
+    await services.settings.update({ aiEnabled: true });
+
+    const saved = await speech.retryUnsavedNote(listUnsavedNotes()[0]);
+
+    expect((await getSavedUtterance({ saved })).isLocalOnly).toBe(true);
+  });
+
   test('is recovered from its draft at the next launch', async () => {
     jest
       .spyOn(services.capture, 'captureNote')

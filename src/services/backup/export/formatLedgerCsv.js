@@ -14,7 +14,7 @@ const FORMULA = /^(?!-\d+[.,]\d\d$)\s*[=+\-@]/;
  * @returns {string[]} The file's consecutive parts: the mark that makes Excel read UTF-8, then each line.
  */
 export function formatLedgerCsv(ledgerRows, formatter) {
-  const hasDecimalComma = formatter.formatNumber(0.5).includes(',');
+  const hasDecimalComma = formatter.decimalSeparator === ',';
   const options = {
     delimiter: hasDecimalComma ? ';' : ',',
     escapeFormulae: FORMULA,

@@ -1,5 +1,5 @@
 import { BUILT_IN_NOTEBOOKS } from '../../../constants/notebooks';
-import { listChildRows } from '../childTables';
+import { listChildRows } from '../noteRows';
 import { createDamageRefusal } from './refusals';
 
 const collectIds = rows => new Set(rows.map(row => row.id));

@@ -1,5 +1,5 @@
 import { UserFacingError } from '../../../utils/errors';
-import { CHILD_TABLES } from '../childTables';
+import { NOTE_CHILD_TABLES } from '../../notes/noteChildTables';
 import {
   FORMAT_NAME,
   FORMAT_VERSION,
@@ -31,7 +31,7 @@ function serializeNote({ aiFailureCode, ...note }) {
     aiStatus: note.aiStatus === 'done' ? 'done' : 'skipped',
     utterances: removeNoteIds(note.utterances),
   };
-  for (const { key } of CHILD_TABLES) {
+  for (const { key } of NOTE_CHILD_TABLES) {
     record[key] = removeNoteIds(note[key]);
   }
   validateNote(record);

@@ -6,7 +6,7 @@ import { utteranceRepository } from '../../../database/repositories/utteranceRep
 import { splitIntoChunks } from '../../../utils/collections';
 import { writeNote } from '../../notes/writeNote';
 import { computeTermWeights } from '../../search/indexNote';
-import { CHILD_TABLES } from '../childTables';
+import { NOTE_CHILD_TABLES } from '../../notes/noteChildTables';
 import { mapWithProgress } from '../progress';
 
 /** Enough rows to fill most INSERT statements, and few enough to keep the progress bar moving. */
@@ -14,7 +14,7 @@ const NOTES_PER_BATCH = 250;
 
 const ROW_TABLES = [
   { key: 'utterances', repository: utteranceRepository },
-  ...CHILD_TABLES,
+  ...NOTE_CHILD_TABLES,
 ];
 
 function listTermRows({ noteId, newNote }) {

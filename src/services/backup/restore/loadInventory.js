@@ -9,7 +9,7 @@ import { notebookRepository } from '../../../database/repositories/notebookRepos
  * @property {object[]} reviews
  * @property {Map<string, {id: string, updatedAt: number, utteranceCount: number, photoCount: number}>} noteById
  * @property {Map<string, object>} noteByUtteranceId The same objects as in `noteById`.
- * @property {Set<string>} childIds Ids of the rows of `CHILD_TABLES`.
+ * @property {Set<string>} childIds Ids of the rows of `NOTE_CHILD_TABLES`.
  */
 
 /** @returns {Promise<Inventory>} */

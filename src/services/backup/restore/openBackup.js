@@ -1,6 +1,6 @@
 import { sumBy } from '../../../utils/collections';
 import { isOpenReminder } from '../../../utils/reminderState';
-import { countPhotos } from '../childTables';
+import { countPhotos } from '../noteRows';
 import { scaleProgress } from '../progress';
 import { extractBackup } from './extractBackup';
 import { loadInventory } from './loadInventory';

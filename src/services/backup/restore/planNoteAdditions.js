@@ -1,11 +1,12 @@
 import { MAX_UTTERANCES_PER_NOTE } from '../../../constants/limits';
 import { groupBy } from '../../../utils/collections';
-import { createNoteRow } from '../../notes/createNoteRow';
+import { createSplitNoteRow } from '../../notes/createNoteRow';
 import { getUtteranceHeading, isTitledAfter } from '../../notes/noteHeading';
-import { CHILD_TABLES, listChildRows } from '../childTables';
+import { NOTE_CHILD_TABLES } from '../../notes/noteChildTables';
+import { listChildRows } from '../noteRows';
 
 /**
- * The rows that a restore adds to one note, under `utterances` and the keys of `CHILD_TABLES`.
+ * The rows that a restore adds to one note, under `utterances` and the keys of `NOTE_CHILD_TABLES`.
  *
  * @typedef {object} Addition
  * @property {string} noteId
@@ -18,13 +19,15 @@ function createAddition(
   { noteId, newNote = null, utterances = [], includesRow },
 ) {
   const addition = { noteId, newNote, utterances };
-  for (const { key } of CHILD_TABLES) {
+  for (const { key } of NOTE_CHILD_TABLES) {
     addition[key] = note[key].filter(includesRow);
   }
   addition.isWholeNote =
     newNote === note &&
     utterances.length === note.utterances.length &&
-    CHILD_TABLES.every(({ key }) => addition[key].length === note[key].length);
+    NOTE_CHILD_TABLES.every(
+      ({ key }) => addition[key].length === note[key].length,
+    );
   return addition;
 }
 
@@ -39,20 +42,6 @@ function retitleNote(note, utterances) {
     : note;
 }
 
-function createSeparateNote(
-  { notebookId, isDone, updatedAt },
-  [firstUtterance],
-) {
-  return {
-    ...createNoteRow(firstUtterance),
-    ...getUtteranceHeading(firstUtterance),
-    aiStatus: firstUtterance.suggestedTitle === null ? 'skipped' : 'done',
-    notebookId,
-    isDone,
-    updatedAt,
-  };
-}
-
 /** Returns the row of the note that takes `utterances`, or null when they join `storedNote`. */
 function selectNewNote(note, storedNote, utterances) {
   if (!storedNote) {
@@ -61,7 +50,9 @@ function selectNewNote(note, storedNote, utterances) {
   const canJoin =
     storedNote.updatedAt < note.updatedAt &&
     storedNote.utteranceCount + utterances.length <= MAX_UTTERANCES_PER_NOTE;
-  return canJoin ? null : createSeparateNote(note, utterances);
+  return canJoin
+    ? null
+    : { ...createSplitNoteRow(utterances[0], note), updatedAt: note.updatedAt };
 }
 
 /** The stored note that a row of `note` belongs in, or undefined when it comes with a missing utterance. */
@@ -91,11 +82,19 @@ function planMissingUtterances(note, inventory) {
     inventory.noteById.get(note.id),
     utterances,
   );
+  // As in a split, an edited heading may quote an utterance that no server may receive.
+  const hasLocalOnlyHeading =
+    newNote?.isTextEdited &&
+    note.utterances.some(
+      utterance => utterance.isLocalOnly && !utterances.includes(utterance),
+    );
   return [
     createAddition(note, {
       noteId: (newNote ?? note).id,
       newNote,
-      utterances,
+      utterances: hasLocalOnlyHeading
+        ? utterances.map(utterance => ({ ...utterance, isLocalOnly: true }))
+        : utterances,
       includesRow: row =>
         !inventory.childIds.has(row.id) &&
         !findStoredParent(row, note, inventory),

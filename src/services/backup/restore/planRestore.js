@@ -1,6 +1,6 @@
 import { MAX_PHOTOS_PER_NOTE } from '../../../constants/limits';
 import { findNotebookByName } from '../../notebooks/findNotebookByName';
-import { countPhotos } from '../childTables';
+import { countPhotos } from '../noteRows';
 import { planNoteAdditions } from './planNoteAdditions';
 
 /** Matches each notebook by name or, after a rename, by id. The others go to the end of the list. */

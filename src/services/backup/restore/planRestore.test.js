@@ -5,7 +5,7 @@ import {
   restoreFile,
 } from '../../../../test/helpers/backup';
 import { createTestServices } from '../../../../test/helpers/createTestServices';
-import { createNote } from '../../../../test/helpers/notes';
+import { captureWithAiOff, createNote } from '../../../../test/helpers/notes';
 
 const CAMPING = { name: 'Camping', icon: 'tent', hue: 'teal' };
 
@@ -217,4 +217,26 @@ describe('restoring a later backup of the same note from another phone', () => {
       notebook.id,
     );
   });
+});
+
+test('an edited heading stays local when its sentence captured with AI off is in another note', async () => {
+  const { noteId, utteranceId } = await captureWithAiOff(services, 'Secret');
+  await services.notes.updateHeading(noteId, {
+    title: 'Secret',
+    summary: 'Urgent',
+  });
+  await services.capture.captureNote({
+    text: 'Public',
+    source: 'voice',
+    noteId,
+  });
+  const file = await createBackupFile(services);
+  await services.notes.splitUtterance(utteranceId);
+  await services.notes.deleteNote(noteId);
+
+  await restoreFile(services, file);
+
+  expect((await services.notes.getNote(noteId)).utterances).toMatchObject([
+    { text: 'Public', isLocalOnly: true },
+  ]);
 });

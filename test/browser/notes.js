@@ -14,7 +14,7 @@ export async function createLongTitledNote(app, texts) {
   const noteId = await createNote(app, texts);
   const notebook = await app.callService('notebooks.createNotebook', {
     name: 'Grandmother’s ninetieth birthday journey',
-    icon: 'plane',
+    icon: 'mountain',
     hue: 'teal',
   });
   await app.callService('notes.moveNote', noteId, notebook.id);

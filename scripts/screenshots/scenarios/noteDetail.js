@@ -17,6 +17,11 @@ async function waitForNote(app) {
   await app.waitForText('What you said');
 }
 
+async function scrollToEnd(app) {
+  await app.getText('What you said').hover();
+  await app.page.mouse.wheel(0, 2000);
+}
+
 async function pressControls(app, ...labels) {
   for (const label of labels) {
     await app.press(label);
@@ -58,15 +63,15 @@ function onNewNote(name, texts, { prepare, run } = {}) {
   };
 }
 
-/** A scenario that opens a note of extreme contents, with the text `visibleText` scrolled to the top. */
-function onLongNote(name, visibleText) {
+/** A scenario that opens a note of extreme contents, and then runs `run`. */
+function onLongNote(name, run) {
   return {
     name,
     prepare: app => createLongTitledNote(app, LONG_NOTE_TEXTS),
     async run(app) {
       await app.pressText(/^اتصل/);
       await waitForNote(app);
-      await app.getText(visibleText).evaluate(text => text.scrollIntoView());
+      await run?.(app);
     },
   };
 }
@@ -76,12 +81,9 @@ const switchAiOff = app =>
 
 const contentScenarios = [
   onSampleNote('note-detail', VET_NOTE),
-  onSampleNote('note-timeline', VET_NOTE, async app => {
-    await app.getText('What you said').hover();
-    await app.page.mouse.wheel(0, 2000);
-  }),
-  onLongNote('note-long-heading', /^Confirm the/),
-  onLongNote('note-long-timeline', 'What you said'),
+  onSampleNote('note-timeline', VET_NOTE, scrollToEnd),
+  onLongNote('note-long-heading'),
+  onLongNote('note-long-timeline', scrollToEnd),
   onSampleNote('note-checklist', LIST_NOTE),
   onSampleNote('note-checklist-editing', LIST_NOTE, app =>
     app.press('Edit list'),

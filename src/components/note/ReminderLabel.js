@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useNow } from '../../context/NowContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { IconLabel } from '../common/IconLabel';
+import { preventBreakInTime } from './lineBreaks';
 
 /** A bell and a due time for a card or row, in red once it is overdue. */
 export function ReminderLabel({ dueAt }) {
@@ -10,7 +11,7 @@ export function ReminderLabel({ dueAt }) {
   return (
     <IconLabel
       icon={Bell}
-      label={formatDayAndTime(dueAt, now)}
+      label={preventBreakInTime(formatDayAndTime(dueAt, now))}
       color={dueAt < now ? 'danger' : 'primary'}
     />
   );

@@ -6,6 +6,7 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Divider } from '../../components/common/Divider';
 import { LinkButton } from '../../components/common/LinkButton';
+import { preventLineBreaks } from '../../components/note/lineBreaks';
 import {
   REMINDER_TEXT_INSET,
   ReminderRow,
@@ -30,9 +31,9 @@ export function TodaySummary({ style }) {
           variant="overline"
           color="textSecondary"
           role="heading"
-          style={styles.title}
+          style={styles.heading}
         >
-          Today · {count} to do
+          Today · {preventLineBreaks(`${count} to do`)}
         </AppText>
         <LinkButton
           label="See all"
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
     paddingLeft: 16,
     paddingRight: 12,
   },
+  heading: { flex: 1, paddingVertical: 8 },
   title: { flex: 1 },
   content: { paddingVertical: 8, paddingRight: 16 },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 12 },

@@ -14,7 +14,7 @@ export function DeleteNoteDialog({ note, onClose }) {
   return (
     <DeleteDialog
       title="Delete this note?"
-      message={`This removes ‘${note.title}’, with any photos, reminders and amounts in it. It can’t be undone.`}
+      message="Its photos, reminders and amounts go too. This can’t be undone."
       confirmLabel="Delete note"
       onConfirm={deleteNote}
       onClose={onClose}

@@ -24,7 +24,7 @@ export function MergeDialog({ note, target, onMerged, onClose }) {
     <Dialog
       icon={Layers}
       title="Merge these notes?"
-      message={`Everything in ‘${note.title}’ moves into ‘${target.title}’, which keeps its title and summary.`}
+      message={`This note moves into ‘${target.title}’, which keeps its title and summary.`}
       onClose={onClose}
     >
       <ErrorText message={merge.errorMessage} />

@@ -7,9 +7,16 @@ import { Touchable } from '../../components/common/Touchable';
 import { HEADING_MARGIN, MIN_TOUCH_SIZE } from '../../theme/layout';
 import { HeadingSheet } from './HeadingSheet';
 
+/** A longer title would fill more than two lines at full size. */
+const MAX_SHORT_TITLE_LENGTH = 40;
+const SHORT_TITLE_PROPS = { variant: 'title1' };
+// A larger scale splits long words on a narrow phone.
+const LONG_TITLE_PROPS = { variant: 'title2', maxFontSizeMultiplier: 1.4 };
+
 /** The title and summary, which open their edit sheet when pressed. */
 export function NoteHeading({ note }) {
   const [isEditing, setIsEditing] = useState(false);
+  const isLongTitle = note.title.length > MAX_SHORT_TITLE_LENGTH;
   return (
     <>
       <Touchable
@@ -22,7 +29,7 @@ export function NoteHeading({ note }) {
       >
         <View style={styles.titleRow}>
           <AppText
-            variant="title1"
+            {...(isLongTitle ? LONG_TITLE_PROPS : SHORT_TITLE_PROPS)}
             color={note.isDone ? 'textSecondary' : 'textPrimary'}
             style={[styles.title, note.isDone && styles.doneTitle]}
           >
@@ -33,7 +40,10 @@ export function NoteHeading({ note }) {
           </View>
         </View>
         {note.summary !== '' && (
-          <AppText variant="bodyLarge" color="textSecondary">
+          <AppText
+            variant={isLongTitle ? 'body' : 'bodyLarge'}
+            color="textSecondary"
+          >
             {note.summary}
           </AppText>
         )}
@@ -55,5 +65,5 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', gap: 12 },
   title: { flex: 1, minWidth: 0 },
   doneTitle: { textDecorationLine: 'line-through' },
-  icon: { paddingTop: 8 },
+  icon: { paddingTop: 7 },
 });

@@ -43,7 +43,7 @@ export function NoteNotices({ note, mergedNoteId }) {
         <Notice
           icon={Layers}
           title="This note is full"
-          message={`It holds ${MAX_UTTERANCES_PER_NOTE} sentences. The next one starts a new note.`}
+          message={`It holds ${MAX_UTTERANCES_PER_NOTE} sentences. The next starts a new note.`}
           style={styles.notice}
         />
       )}

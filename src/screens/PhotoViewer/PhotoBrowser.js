@@ -10,6 +10,7 @@ import { DeleteDialog } from '../../components/common/DeleteDialog';
 import { IconButton } from '../../components/common/IconButton';
 import { NavigationBar } from '../../components/common/NavigationBar';
 import { Screen } from '../../components/common/Screen';
+import { preventBreakInTime } from '../../components/note/lineBreaks';
 import { useNow } from '../../context/NowContext';
 import { useServices } from '../../context/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -74,7 +75,7 @@ export function PhotoBrowser({ photos, initialIndex }) {
           align="center"
           style={styles.time}
         >
-          {formatDayAndTime(photos[index].addedAt, now)}
+          {preventBreakInTime(formatDayAndTime(photos[index].addedAt, now))}
         </AppText>
         <IconButton
           icon={ChevronRight}

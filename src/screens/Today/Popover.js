@@ -11,10 +11,8 @@ import { HEADING_MARGIN } from '../../theme/layout';
 import { durationsMs } from '../../theme/motion';
 
 const ANCHOR_GAP = 6;
-/** An anchor lower than this fraction of the screen opens the popover above itself. */
-const FLIP_HEIGHT_RATIO = 0.6;
 
-/** A small card at the screen's right edge, below or above the view `anchorRef`. Open while mounted. */
+/** A small card at the screen's right edge, below or above the view `anchorRef`, whichever has more room. Open while mounted. */
 export function Popover(props) {
   return (
     <Overlay durationMs={durationsMs.dialog}>
@@ -45,7 +43,7 @@ function PopoverPanel({ anchorRef, onClose, children }) {
     const anchorTop = anchor.y - container.y;
     const anchorBottom = anchorTop + anchor.height;
     setPosition(
-      anchorBottom > container.height * FLIP_HEIGHT_RATIO
+      anchorBottom > container.height / 2
         ? { bottom: container.height - anchorTop + ANCHOR_GAP }
         : { top: anchorBottom + ANCHOR_GAP },
     );

@@ -2,12 +2,14 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
+import { preventBreakInTime } from '../../components/note/lineBreaks';
 import { NOTEBOOK_ICONS } from '../../components/notebook/notebookIcons';
 import { describeRepeatRule } from '../../components/reminder/describeRepeatRule';
 import { ReminderRow } from '../../components/reminder/ReminderRow';
 import { useAppTheme } from '../../context/AppearanceContext';
 import { useNow } from '../../context/NowContext';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SnoozeButton } from './SnoozeButton';
 
 /** "3:00 PM" under Today, "Fri, 9:00 AM" within a week, and otherwise with the day in full. */
@@ -26,6 +28,7 @@ export function TodayRow({ reminder, section }) {
   const { colors, hues } = useAppTheme();
   const formatter = useFormatter();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const { title, dueAt, notebook, repeatRule } = reminder;
   const dueText = formatDueTime(dueAt, { section, now, formatter });
   const repeatText = repeatRule && describeRepeatRule(repeatRule, formatter);
@@ -37,7 +40,7 @@ export function TodayRow({ reminder, section }) {
       trailing={section !== 'upcoming' && <SnoozeButton reminder={reminder} />}
       contentStyle={styles.content}
     >
-      <AppText variant="label" numberOfLines={2}>
+      <AppText variant="label" numberOfLines={isLargeText ? 4 : 2}>
         {title}
       </AppText>
       <View style={styles.details}>
@@ -46,12 +49,13 @@ export function TodayRow({ reminder, section }) {
           weight="medium"
           color={section === 'overdue' ? 'danger' : 'textSecondary'}
         >
-          {dueText}
+          {preventBreakInTime(dueText)}
         </AppText>
         <Detail
           icon={NOTEBOOK_ICONS[notebook.icon]}
           iconColor={hues[notebook.hue].foreground}
           text={notebook.name}
+          numberOfLines={1}
         />
         {repeatText && (
           <Detail
@@ -65,15 +69,17 @@ export function TodayRow({ reminder, section }) {
   );
 }
 
-function Detail({ icon: Glyph, iconColor, text }) {
+function Detail({ icon: Glyph, iconColor, text, numberOfLines }) {
   return (
     <View style={styles.detail}>
-      <Glyph color={iconColor} size={14} />
+      <View aria-hidden>
+        <Glyph color={iconColor} size={14} />
+      </View>
       <AppText
         variant="footnote"
         weight="medium"
         color="textSecondary"
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         style={styles.detailText}
       >
         {text}

@@ -62,6 +62,8 @@ function ReminderList({ now, onAddNote }) {
       renderItem={renderItem}
       itemLayoutAnimation={layoutTransition}
       windowSize={WINDOW_SIZE_SCREENS}
+      // Android would otherwise detach clipped rows, which may be in a transition.
+      removeClippedSubviews={false}
       ListHeaderComponent={NotificationWarning}
       ListEmptyComponent={
         <EmptyState

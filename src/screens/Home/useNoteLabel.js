@@ -19,9 +19,9 @@ export function useNoteLabel(note) {
     note.nextReminderAt &&
       `Reminder ${formatDayAndTime(note.nextReminderAt, now)}`,
     getNoteStatus(note)?.label,
-    note.notebook.name,
     note.utteranceCount > 1 && `${note.utteranceCount} merged`,
     note.photoPath && 'Has a photo',
+    note.notebook.name,
   ]
     .filter(Boolean)
     .join(', ');

@@ -4,7 +4,7 @@ import { selectTopicWords, splitWords, stemWords } from '../wording/words';
 import { createFilingLearner } from './createFilingLearner';
 
 /** Below this probability the classifier is wrong about as often as right. */
-const MIN_FILING_PROBABILITY = 0.5;
+const MIN_FILING_PROBABILITY = 0.48;
 
 /** The score that moved notes need to file a note that the classifier is unsure of. */
 const MIN_LEARNED_SCORE = 0.22;

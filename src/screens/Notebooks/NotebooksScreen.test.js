@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createTestServices } from '../../../test/helpers/createTestServices';
 import { createNote } from '../../../test/helpers/notes';
 import {
@@ -75,6 +76,17 @@ test('a duplicate name is refused beside the field, which keeps its text', async
     await screen.findByText('You already have a notebook called “Travel”.'),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('travel');
+});
+
+test('a refused name scrolls the sheet back to its field', async () => {
+  await renderApp();
+  await pressControl('Notebooks');
+  const { scrollTo } = ScrollView.prototype;
+  scrollTo.mockClear();
+
+  await createNotebook('travel');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0 }));
 });
 
 describe('Move sheet', () => {

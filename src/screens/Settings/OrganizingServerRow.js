@@ -11,6 +11,7 @@ import { IconBadge } from '../../components/common/IconBadge';
 import { TouchableRow } from '../../components/common/TouchableRow';
 import { ORGANIZER_FAILURE_MESSAGES } from '../../constants/organizerFailures';
 import { useServices } from '../../context/ServicesContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSettings } from '../../hooks/useSettings';
 import { selectServer } from '../../services/server/selectServer';
 
@@ -34,6 +35,7 @@ function describeServer(server, failureCode) {
 /** The server in use, or what is wrong with it. Opens its settings. */
 export function OrganizingServerRow() {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { server, config } = useServices();
   const { failureCode } = useStore(server.store);
   const { title, detail, hasProblem } = describeServer(
@@ -46,12 +48,14 @@ export function OrganizingServerRow() {
       onPress={() => navigation.navigate('ServerSettings')}
       style={styles.row}
     >
-      <IconBadge
-        icon={hasProblem ? TriangleAlert : Server}
-        hue={hasProblem ? 'warning' : 'slate'}
-      />
+      {!isLargeText && (
+        <IconBadge
+          icon={hasProblem ? TriangleAlert : Server}
+          hue={hasProblem ? 'warning' : 'slate'}
+        />
+      )}
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={2}>
           {title}
         </AppText>
         <AppText

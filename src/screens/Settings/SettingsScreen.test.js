@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createBackupFile, createRichNote } from '../../../test/helpers/backup';
 import { createTestServices } from '../../../test/helpers/createTestServices';
+import { captureAndOrganize } from '../../../test/helpers/notes';
+import { createServicesWithOrganizerServer } from '../../../test/helpers/organizerServer';
 import { pressControl, renderApp } from '../../../test/helpers/renderApp';
 
 async function openSettings(services) {
@@ -40,6 +42,52 @@ test.each([
   await waitFor(() =>
     expect(services.settings.get()).toMatchObject(expectedSettings),
   );
+});
+
+describe('AI organizing', () => {
+  test('the switch turns AI organizing off', async () => {
+    const services = await createTestServices();
+    await openSettings(services);
+
+    await pressControl('AI organizing');
+
+    expect(await screen.findByText(/nothing is sent/)).toBeOnTheScreen();
+    expect(services.settings.get().aiEnabled).toBe(false);
+  });
+
+  test('choosing Server says what is sent', async () => {
+    await openSettings();
+
+    await pressControl('Server');
+
+    expect(
+      await screen.findByText('Sends text only, never audio or photos.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a missing server is flagged', async () => {
+    await openSettings(
+      await createTestServices({
+        config: { organizer: { url: null, model: null } },
+        settings: { organizerMode: 'server' },
+      }),
+    );
+
+    expect(await screen.findByText('No server set')).toBeOnTheScreen();
+  });
+
+  test('a server that could not be reached is flagged', async () => {
+    const { services } = await createServicesWithOrganizerServer({
+      fault: 'drop',
+    });
+    await captureAndOrganize(services, 'buy cat food');
+
+    await openSettings(services);
+
+    expect(
+      await screen.findByLabelText(/^Server settings.*couldn’t be reached/),
+    ).toBeOnTheScreen();
+  });
 });
 
 test('the reminder time follows a 24-hour clock', async () => {

@@ -50,7 +50,7 @@ function expectsReminder(time, isTask) {
  * @param {string} options.currency The ISO code for an amount that names none.
  * @param {boolean} [options.isDayFirst] Whether "3/4" is 3 April.
  * @returns {{
- *   reminders: {raw: string, dueAt: number, repeat: object|null}[],
+ *   reminders: {raw: string, dueAt: number, repeat: object|null, statedFields?: object}[],
  *   pastTimes: {raw: string, at: number}[],
  *   isReschedule: boolean,
  *   isTask: boolean,
@@ -82,6 +82,7 @@ export function parseUtterance(text, options) {
   );
   const ownTokens = maskSpans(maskedTokens, narration.spans, MASKS.narration);
   const isTask = hasTaskWording(ownTokens);
+  const isReschedule = hasRescheduleWording(tokens, timePhrases);
 
   const otherTimes = times.filter(
     time => !entryTimes.some(entryTime => entryTime.at === time.at),
@@ -96,17 +97,18 @@ export function parseUtterance(text, options) {
 
   return {
     reminders: selectDistinctTimes(futureTimes).map(
-      ({ start, end, at, repeat }) => ({
+      ({ start, end, at, repeat, statedFields }) => ({
         raw: text.slice(start, end),
         dueAt: at,
         repeat,
+        statedFields: isReschedule ? statedFields : undefined,
       }),
     ),
     pastTimes: selectDistinctTimes(pastTimes).map(({ start, end, at }) => ({
       raw: text.slice(start, end),
       at,
     })),
-    isReschedule: hasRescheduleWording(tokens, timePhrases),
+    isReschedule,
     isTask,
     money: entries,
     outOfRangeAmounts,

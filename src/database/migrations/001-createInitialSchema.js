@@ -81,6 +81,7 @@ const STATEMENTS = [
     repeatRule TEXT,
     state TEXT NOT NULL CHECK (state IN ('scheduled', 'fired', 'done', 'snoozed', 'cancelled')),
     isReschedule INTEGER NOT NULL,
+    statedFields TEXT,
     isSuperseded INTEGER NOT NULL,
     isDoneWithNote INTEGER NOT NULL
   )`,

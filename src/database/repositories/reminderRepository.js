@@ -12,6 +12,7 @@ import { createPage, createPlaceholders } from '../sql';
  * @property {?object} repeatRule See `utils/repeatRule`.
  * @property {'scheduled'|'fired'|'done'|'snoozed'|'cancelled'} state
  * @property {boolean} isReschedule It was said as the replacement of an earlier time.
+ * @property {?object} statedFields The day or time of day of a replacement that names only one of them.
  * @property {boolean} isSuperseded A later reminder of the note repeats or replaces it.
  * @property {boolean} isDoneWithNote It was completed by marking the note done, and reopens with it.
  */
@@ -24,10 +25,11 @@ export const reminderTable = defineNoteChildTable('reminders', {
     'repeatRule',
     'state',
     'isReschedule',
+    'statedFields',
     'isSuperseded',
     'isDoneWithNote',
   ],
-  jsonColumns: ['repeatRule'],
+  jsonColumns: ['repeatRule', 'statedFields'],
 });
 
 /** SQL form of `isOpenReminder`. Its first term matches the partial index on `dueAt`. */

@@ -2,6 +2,7 @@ import { add } from 'date-fns/add';
 import { isSameDay } from 'date-fns/isSameDay';
 import { createRepeatRule } from '../../utils/repeatRule';
 import { scaleDuration } from './durations';
+import { getStatedFields } from './getStatedFields';
 import { resolveTimePhrase } from './resolveTimePhrase';
 
 // Three months of "every other Tuesday", in few enough rows to read on the note.
@@ -31,7 +32,8 @@ function listOccurrences({ interval }, firstAt) {
     : [firstAt];
 }
 
-function createTime(phrase, resolvedAt, now) {
+function createTime(phrase, resolvedAt, options) {
+  const { now } = options;
   const isToday = isSameDay(resolvedAt, now);
   // "Went running this morning", said at 8, is not about 9:00.
   const at = phrase.isPast && isToday ? Math.min(resolvedAt, now) : resolvedAt;
@@ -40,6 +42,7 @@ function createTime(phrase, resolvedAt, now) {
     end: phrase.end,
     at,
     repeat: createRepeat(phrase, at),
+    statedFields: getStatedFields(phrase, at, options),
     isToday,
     isPastTense: phrase.isPastTense,
     hasClockTime: phrase.hour !== undefined,
@@ -49,7 +52,7 @@ function createTime(phrase, resolvedAt, now) {
 
 /**
  * Resolves the `TimePhrase`s that name a moment to
- * `{start, end, at, repeat, isToday, isPastTense, hasClockTime, hasDayPart}`.
+ * `{start, end, at, repeat, statedFields, isToday, isPastTense, hasClockTime, hasDayPart}`.
  */
 export function resolveTimes(phrases, options) {
   return phrases
@@ -59,7 +62,7 @@ export function resolveTimes(phrases, options) {
       return firstAt === undefined
         ? []
         : listOccurrences(phrase, firstAt).map(at =>
-            createTime(phrase, at, options.now),
+            createTime(phrase, at, options),
           );
     });
 }

@@ -54,13 +54,16 @@ export function parseRows(
       outOfRangeAmount: parsed.outOfRangeAmounts[0]?.raw ?? null,
     },
     entities: listEntities(parsed),
-    reminders: parsed.reminders.map(({ dueAt, repeat }) => ({
-      dueAt,
-      originalDueAt: dueAt,
-      repeatRule: repeat,
-      state: 'scheduled',
-      isReschedule: parsed.isReschedule,
-    })),
+    reminders: parsed.reminders.map(
+      ({ dueAt, repeat, statedFields = null }) => ({
+        dueAt,
+        originalDueAt: dueAt,
+        repeatRule: repeat,
+        state: 'scheduled',
+        isReschedule: parsed.isReschedule,
+        statedFields,
+      }),
+    ),
     moneyEntries: parsed.money.map(entry => ({
       amountMinor: entry.amountMinor,
       sign: entry.sign,

@@ -25,8 +25,11 @@ function getDuplicateKey(reminder) {
 function canReplace(replacement, reminder) {
   const wereCompletedTogether =
     reminder.isDoneWithNote && replacement.isDoneWithNote;
+  // "At 10 instead" is about one day, and must not end the daily pills.
+  const wouldEndRepeat = reminder.repeatRule && !replacement.repeatRule;
   return (
     replacement.isReschedule &&
+    !wouldEndRepeat &&
     replacement.utteranceId !== reminder.utteranceId &&
     (isUnfinishedReminder(reminder) || wereCompletedTogether)
   );
@@ -61,6 +64,12 @@ export function groupCurrentReminders(reminders) {
     groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), reminder]);
   }
   return [...groupsByKey.values()];
+}
+
+/** Returns the one of `earlierReminders` that `replacement` replaces, if any. */
+export function findReplacedReminder(earlierReminders, replacement) {
+  const groups = groupCurrentReminders(earlierReminders);
+  return findReplacedGroup(groups, replacement)?.at(-1);
 }
 
 /**

@@ -40,6 +40,14 @@ test.each([
     ['a'],
   ],
   [
+    'a single new time leaves a repeating reminder alone',
+    [
+      createReminder('a', 1, { repeatRule: { frequency: 'daily' } }),
+      createReminder('b', 2, RESCHEDULE),
+    ],
+    [],
+  ],
+  [
     'a new time leaves a done reminder alone',
     [
       createReminder('a', 1, { state: 'done' }),

@@ -6,12 +6,13 @@ import { reminderRepository } from '../../database/repositories/reminderReposito
 import { utteranceRepository } from '../../database/repositories/utteranceRepository';
 import { isUnfinishedReminder } from '../../utils/reminderState';
 import { indexNote } from '../search/indexNote';
+import { completeRescheduledTimes } from './completeRescheduledTimes';
 import { findSupersededIds } from './supersededRows';
 
 /**
  * The one write path for a note. Call it after changing the note's rows: it
- * applies `changes` and recomputes the superseded rows, kind, list order and
- * search terms.
+ * applies `changes` and recomputes the rescheduled times, superseded rows, kind,
+ * list order and search terms.
  */
 export async function writeNote(transaction, noteId, changes) {
   const listRows = repository => repository.listByNote(transaction, noteId);
@@ -19,7 +20,10 @@ export async function writeNote(transaction, noteId, changes) {
     ...(await noteRepository.findById(transaction, noteId)),
     ...changes,
     utterances: await listRows(utteranceRepository),
-    reminders: await listRows(reminderRepository),
+    reminders: await storeRescheduledTimes(
+      transaction,
+      await listRows(reminderRepository),
+    ),
     checklistItems: await listRows(checklistItemRepository),
     moneyEntries: await listRows(moneyEntryRepository),
   };
@@ -33,6 +37,16 @@ export async function writeNote(transaction, noteId, changes) {
     lastCapturedAt: note.utterances.at(-1).capturedAt,
   });
   await indexNote(transaction, note);
+}
+
+async function storeRescheduledTimes(transaction, storedReminders) {
+  const reminders = completeRescheduledTimes(storedReminders);
+  for (const [index, { id, dueAt }] of reminders.entries()) {
+    if (dueAt !== storedReminders[index].dueAt) {
+      await reminderRepository.update(transaction, id, { dueAt });
+    }
+  }
+  return reminders;
 }
 
 async function storeSupersededFlags(transaction, note) {

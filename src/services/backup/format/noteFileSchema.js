@@ -90,12 +90,25 @@ const repeatRuleSchema = z.discriminatedUnion('frequency', [
   }),
 ]);
 
+const statedFieldsSchema = z.union([
+  z.object({
+    year: z.number().int(),
+    month: createIntegerSchema(0, 11),
+    date: dayOfMonthSchema,
+  }),
+  z.object({
+    hours: createIntegerSchema(0, 23),
+    minutes: createIntegerSchema(0, 59),
+  }),
+]);
+
 const reminderSchema = derivedRowSchema.extend({
   dueAt: timestampSchema,
   originalDueAt: timestampSchema,
   repeatRule: repeatRuleSchema.nullable(),
   state: z.enum(['scheduled', 'fired', 'done', 'snoozed', 'cancelled']),
   isReschedule: z.boolean(),
+  statedFields: statedFieldsSchema.nullable(),
   isSuperseded: z.boolean(),
   isDoneWithNote: z.boolean(),
 });

@@ -7,15 +7,20 @@ import { useServices } from '../../context/ServicesContext';
  */
 export function useTypedDraft(noteId) {
   const { capture, errors } = useServices();
-  const draftId = `keyboard:${noteId ?? 'new'}`;
+  // A merge changes `noteId` while the sheet is open, and must not restore the draft again.
+  const [initialNoteId] = useState(noteId);
+  const [draftId, setDraftId] = useState(`keyboard:${noteId ?? 'new'}`);
   const [text, setText] = useState('');
 
   useEffect(() => {
     errors.runInBackground(async () => {
-      const draftText = await capture.getDraftText(draftId);
-      setText(typedText => draftText + typedText);
+      const draft = await capture.findTypedDraft(initialNoteId);
+      if (draft) {
+        setDraftId(draft.id);
+        setText(typedText => draft.text + typedText);
+      }
     }, 'Your draft couldn’t be opened.');
-  }, [capture, errors, draftId]);
+  }, [capture, errors, initialNoteId]);
 
   function changeText(newText) {
     setText(newText);

@@ -52,11 +52,12 @@ export function createCaptureService(dependencies) {
     );
   }
 
-  async function getDraftText(id) {
-    const draft = await database.read(connection =>
-      draftRepository.findById(connection, id),
+  /** The unsaved typed text for the note `noteId`, which follows a merge, or for a new note. */
+  async function findTypedDraft(noteId = null) {
+    const drafts = await database.read(connection =>
+      draftRepository.listBySource(connection, 'keyboard'),
     );
-    return draft?.text ?? '';
+    return drafts.find(draft => draft.noteId === noteId) ?? null;
   }
 
   /**
@@ -80,7 +81,7 @@ export function createCaptureService(dependencies) {
     captureNote,
     saveDraft,
     deleteDraft: id => saveDraft({ id, text: '' }),
-    getDraftText,
+    findTypedDraft,
     recoverVoiceDrafts,
     getFiling: utteranceId =>
       database.read(connection => loadFiling(connection, utteranceId)),

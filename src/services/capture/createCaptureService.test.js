@@ -140,7 +140,25 @@ describe('drafts', () => {
 
     const { capture } = await restartServices(services);
 
-    expect(await capture.getDraftText('draft')).toBe('Half a thought');
+    expect((await capture.findTypedDraft()).text).toBe('Half a thought');
+  });
+
+  test('a typed draft follows its note into a merge', async () => {
+    const services = await createTestServices(AI_OFF);
+    const source = await createNote(services, ['Source']);
+    const target = await createNote(services, ['Target']);
+    await services.capture.saveDraft({
+      id: 'draft',
+      source: 'keyboard',
+      noteId: source.id,
+      text: 'Half',
+    });
+
+    await services.notes.mergeNotes(source.id, target.id);
+
+    expect((await services.capture.findTypedDraft(target.id)).text).toBe(
+      'Half',
+    );
   });
 
   test('saving a note deletes its draft', async () => {
@@ -153,7 +171,7 @@ describe('drafts', () => {
       draftId: 'draft',
     });
 
-    expect(await capture.getDraftText('draft')).toBe('');
+    expect(await capture.findTypedDraft()).toBeNull();
   });
 
   test('a voice draft becomes a note dated when it was spoken', async () => {
@@ -220,6 +238,6 @@ describe('drafts', () => {
 
     await services.notes.deleteNote(target.id);
 
-    expect(await services.capture.getDraftText('draft')).toBe('');
+    expect(services.sqlite.query('SELECT * FROM drafts')).toEqual([]);
   });
 });

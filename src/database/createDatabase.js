@@ -2,6 +2,9 @@ import { Mutex } from 'async-mutex';
 import { createEmitter } from '../utils/createEmitter';
 import { runMigrations } from './migrations/runMigrations';
 
+/** A ceiling that holds about 10,000 notes. With the default 2 MB, scans and restores reread pages. */
+const MAX_CACHE_KIB = 32_000;
+
 /**
  * @typedef {object} Connection
  * @property {(sql: string, parameters?: unknown[]) => Promise<object[]>} execute
@@ -49,6 +52,7 @@ export function createDatabase(driver) {
 }
 
 async function configureConnection(connection) {
+  await connection.execute(`PRAGMA cache_size = -${MAX_CACHE_KIB}`);
   // Overwrites deleted text, which would otherwise stay readable in the file.
   await connection.execute('PRAGMA secure_delete = ON');
   await connection.execute('PRAGMA foreign_keys = ON');

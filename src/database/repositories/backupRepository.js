@@ -21,9 +21,6 @@ const USER_TABLE_NAMES = [
   'drafts',
 ];
 
-/** Holds the term table of about 10,000 notes, whose pages each batch of a restore touches again. */
-const RESTORE_CACHE_KIB = 32_000;
-
 /** Reads and deletes across whole tables, for backup, restore, export and "Delete all data". */
 export const backupRepository = {
   /** Newest first. */
@@ -68,18 +65,6 @@ export const backupRepository = {
       ).join(' UNION ALL '),
     );
     return rows.map(row => row.id);
-  },
-
-  /** Enlarges SQLite's page cache while `work` runs. */
-  async runWithLargeCache(connection, work) {
-    const [{ cache_size: previousSize }] =
-      await connection.execute('PRAGMA cache_size');
-    await connection.execute(`PRAGMA cache_size = -${RESTORE_CACHE_KIB}`);
-    try {
-      return await work();
-    } finally {
-      await connection.execute(`PRAGMA cache_size = ${previousSize}`);
-    }
   },
 
   /** Leaves only the built-in notebooks. */

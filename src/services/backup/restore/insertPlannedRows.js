@@ -1,4 +1,3 @@
-import { backupRepository } from '../../../database/repositories/backupRepository';
 import { notebookRepository } from '../../../database/repositories/notebookRepository';
 import { noteRepository } from '../../../database/repositories/noteRepository';
 import { noteTermRepository } from '../../../database/repositories/noteTermRepository';
@@ -55,11 +54,9 @@ async function insertBatch(transaction, additions) {
 export async function insertPlannedRows(transaction, plan, onProgress) {
   await notebookRepository.insertAll(transaction, plan.notebooks);
   await reviewRepository.insertAll(transaction, plan.reviews);
-  await backupRepository.runWithLargeCache(transaction, () =>
-    mapWithProgress(
-      splitIntoChunks(plan.additions, NOTES_PER_BATCH),
-      onProgress,
-      additions => insertBatch(transaction, additions),
-    ),
+  await mapWithProgress(
+    splitIntoChunks(plan.additions, NOTES_PER_BATCH),
+    onProgress,
+    additions => insertBatch(transaction, additions),
   );
 }

@@ -1,7 +1,12 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { dictate, tapRecordButton } from '../../test/helpers/dictate';
-import { pressControl, renderApp } from '../../test/helpers/renderApp';
+import { renderNote } from '../../test/helpers/openNote';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+} from '../../test/helpers/renderApp';
 import { createVoiceServices } from '../../test/helpers/speech';
 
 const receiveUrl = (services, url) =>
@@ -57,6 +62,31 @@ test('the same link works a second time', async () => {
   await receiveUrl(services, 'saykeep://type');
 
   expect(await screen.findByLabelText('Note text')).toBeOnTheScreen();
+});
+
+describe('a link while a sheet has unsaved text', () => {
+  async function editTitleAndReceiveUrl(title, url) {
+    const { services } = await renderNote(['Buy cat food']);
+    await pressControl('Buy cat food');
+    await fillField('Title', title);
+    await receiveUrl(services, url);
+  }
+
+  test('Keep editing keeps the text', async () => {
+    await editTitleAndReceiveUrl('Food for Miso', 'saykeep://type');
+
+    await pressControl('Keep editing');
+
+    expect(await screen.findByDisplayValue('Food for Miso')).toBeOnTheScreen();
+  });
+
+  test('Discard opens the link', async () => {
+    await editTitleAndReceiveUrl('Food for Miso', 'saykeep://type');
+
+    await pressControl('Discard');
+
+    expect(await screen.findByLabelText('Note text')).toBeOnTheScreen();
+  });
 });
 
 test('the link that launched the app is opened', async () => {

@@ -1,21 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { DiscardDialog } from './DiscardDialog';
 import { Sheet } from './Sheet';
 
-/** A `Sheet` that asks before it closes while `hasChanges`. */
+/** While `hasChanges`, this `Sheet` asks before it closes and before a shortcut removes its screen. */
 export function FormSheet({ hasChanges, onClose, ...sheetProps }) {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const navigation = useNavigation();
+  const [closeRequest, setCloseRequest] = useState(null);
+  const requestClose = navigationAction =>
+    setCloseRequest({ navigationAction });
+  usePreventRemove(hasChanges, ({ data }) => requestClose(data.action));
+
+  function discardChanges({ navigationAction }) {
+    onClose();
+    if (navigationAction) {
+      navigation.dispatch(navigationAction);
+    }
+  }
 
   return (
     <>
       <Sheet
         {...sheetProps}
-        onClose={hasChanges ? () => setIsConfirming(true) : onClose}
+        onClose={hasChanges ? () => requestClose(null) : onClose}
       />
-      {isConfirming && (
+      {closeRequest && (
         <DiscardDialog
-          onDiscard={onClose}
-          onClose={() => setIsConfirming(false)}
+          onDiscard={() => discardChanges(closeRequest)}
+          onClose={() => setCloseRequest(null)}
         />
       )}
     </>

@@ -10,7 +10,7 @@ import { AppTextInput } from '../common/AppTextInput';
 import { Button } from '../common/Button';
 import { CharacterCounter } from '../common/CharacterCounter';
 import { ErrorText } from '../common/ErrorText';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../common/FormSheet';
 import { useTypedDraft } from './useTypedDraft';
 
 /**
@@ -21,7 +21,7 @@ import { useTypedDraft } from './useTypedDraft';
  */
 export function QuickTypeSheet({ noteId, onCaptured, onClose }) {
   const { capture } = useServices();
-  const { draftId, text, changeText } = useTypedDraft(noteId);
+  const { draftId, text, hasUnstoredText, changeText } = useTypedDraft(noteId);
   const isLargeText = useIsLargeText();
   const isTooLong = countCharacters(text) > MAX_TYPED_TEXT_LENGTH;
 
@@ -63,11 +63,12 @@ export function QuickTypeSheet({ noteId, onCaptured, onClose }) {
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={noteId ? 'Add to this' : 'New'}
       accent="note"
       footer={footer}
       isScrollable={false}
+      hasChanges={hasUnstoredText}
       onClose={onClose}
     >
       <AppTextInput
@@ -79,7 +80,7 @@ export function QuickTypeSheet({ noteId, onCaptured, onClose }) {
         onChangeText={changeText}
         style={[styles.input, isLargeText && styles.tallInput]}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

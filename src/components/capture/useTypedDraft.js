@@ -3,7 +3,8 @@ import { useServices } from '../../context/ServicesContext';
 
 /**
  * The text of the type sheet. Every change is stored as a draft, which is
- * restored the next time that the sheet opens for the same note.
+ * restored the next time that the sheet opens for the same note. `hasUnstoredText`
+ * is true after that write has failed.
  */
 export function useTypedDraft(noteId) {
   const { capture, errors } = useServices();
@@ -11,6 +12,7 @@ export function useTypedDraft(noteId) {
   const [initialNoteId] = useState(noteId);
   const [draftId, setDraftId] = useState(`keyboard:${noteId ?? 'new'}`);
   const [text, setText] = useState('');
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
 
   useEffect(() => {
     errors.runInBackground(async () => {
@@ -22,19 +24,25 @@ export function useTypedDraft(noteId) {
     }, 'Your draft couldn’t be opened.');
   }, [capture, errors, initialNoteId]);
 
-  function changeText(newText) {
+  async function changeText(newText) {
     setText(newText);
-    errors.runInBackground(
-      () =>
-        capture.saveDraft({
-          id: draftId,
-          source: 'keyboard',
-          noteId,
-          text: newText,
-        }),
-      'Your draft couldn’t be kept. Copy the text before you close it.',
-    );
+    try {
+      await capture.saveDraft({
+        id: draftId,
+        source: 'keyboard',
+        noteId,
+        text: newText,
+      });
+      setHasWriteFailed(false);
+    } catch (error) {
+      setHasWriteFailed(true);
+      errors.reportError(
+        error,
+        'Your draft couldn’t be kept. Copy the text before you close it.',
+      );
+    }
   }
 
-  return { draftId, text, changeText };
+  const hasUnstoredText = hasWriteFailed && text.trim() !== '';
+  return { draftId, text, hasUnstoredText, changeText };
 }

@@ -49,6 +49,18 @@ describe('the type sheet', () => {
     expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
   });
 
+  test('closing it asks first when the draft could not be stored', async () => {
+    const services = await renderApp();
+    await pressControl('Type a note');
+    services.writeFaults.fillDisk();
+    await fillField('Note text', 'Half a thought');
+    await screen.findByText(/out of storage/);
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('text over the limit is kept, with Save disabled', async () => {
     await renderApp();
     await pressControl('Type a note');

@@ -53,18 +53,25 @@ export function OverlayLayer({
     <View
       collapsable={false}
       aria-hidden={!isTopmost}
-      style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}
+      style={[StyleSheet.absoluteFill, styles.layer]}
     >
       <OverlayStateContext
         value={{ isOpen, isTopmost, transitionMs, progress }}
       >
         {children}
       </OverlayStateContext>
+      {/* Takes the second tap of a double tap, which would reach a control in the overlay or behind it. */}
+      {!isOpen && (
+        <View
+          testID="touch-blocker"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  open: { pointerEvents: 'box-none' },
-  closing: { pointerEvents: 'none' },
+  layer: { pointerEvents: 'box-none' },
 });

@@ -5,6 +5,15 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN } from '../../theme/layout';
+import { isOpenReminder } from '../../utils/reminderState';
+
+/** Unlike the reminder's own Done, this ends a repeat, so the label says so. */
+function getLabel({ reminders }) {
+  const hasActiveRepeat = reminders.some(
+    reminder => reminder.repeatRule && isOpenReminder(reminder),
+  );
+  return hasActiveRepeat ? 'Finish and stop repeating' : 'Mark as done';
+}
 
 /** Marks a to-do done together with its reminders, or reopens it. */
 export function DoneToggle({ note }) {
@@ -14,17 +23,20 @@ export function DoneToggle({ note }) {
     await notes.setNoteDone(note.id, !note.isDone);
     haptics.trigger('light');
   });
+  const label = getLabel(note);
 
   return (
     <Touchable
       role="checkbox"
-      accessibilityLabel="Mark as done"
+      accessibilityLabel={label}
       aria-checked={note.isDone}
       onPress={toggle.run}
       style={styles.toggle}
     >
       <Checkbox isChecked={note.isDone} isRound />
-      <AppText variant="label">{note.isDone ? 'Done' : 'Mark as done'}</AppText>
+      <AppText variant="label" style={styles.label}>
+        {note.isDone ? 'Done' : label}
+      </AppText>
     </Touchable>
   );
 }
@@ -45,4 +57,5 @@ const buildStyles = ({ colors }) => ({
     borderRadius: radii.capsule,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
 });

@@ -54,6 +54,12 @@ describe('heading', () => {
       expect(screen.getByLabelText('Mark as done')).toBeChecked(),
     );
   });
+
+  test('a to-do with a repeating reminder says that finishing it stops the repeat', async () => {
+    await renderNote(['Take pills every day at 8am']);
+
+    expect(screen.getByText('Finish and stop repeating')).toBeOnTheScreen();
+  });
 });
 
 describe('timeline', () => {

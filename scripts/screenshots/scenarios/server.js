@@ -91,6 +91,15 @@ export const scenarios = [
     },
   },
   {
+    name: 'server-form-remove-key',
+    prepare: saveStandInKey,
+    async run(app) {
+      await openServerForm(app);
+      await app.press('Remove key');
+      await app.waitForText('Remove this key?');
+    },
+  },
+  {
     name: 'server-test-running',
     prepare: app => selectStandInServer(app, 'stall'),
     run: app => testConnection(app, 'Testing…'),

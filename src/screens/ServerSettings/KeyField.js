@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getHost } from '../../api/endpointUrl';
 import { AppText } from '../../components/common/AppText';
+import { DeleteDialog } from '../../components/common/DeleteDialog';
 import { LinkButton } from '../../components/common/LinkButton';
 import { TextField } from '../../components/common/TextField';
 import { useServices } from '../../context/ServicesContext';
-import { useAction } from '../../hooks/useAction';
 
 function getHint(keyUrl, url) {
   if (!keyUrl) {
@@ -23,15 +24,14 @@ export function KeyField({ url, onKeyRemoved, ...fieldProps }) {
     queryKey: ['serverKeyUrl'],
     queryFn: server.getKeyUrl,
   });
-  const removal = useAction(
-    async () => {
-      await server.deleteKey();
-      onKeyRemoved();
-      await refetch();
-    },
-    { failureMessage: 'The key couldn’t be removed. Try again.' },
-  );
+  const [isConfirming, setIsConfirming] = useState(false);
   const hasSavedKey = Boolean(keyUrl) && keyUrl === url;
+
+  async function removeKey() {
+    await server.deleteKey();
+    onKeyRemoved();
+    await refetch();
+  }
 
   return (
     <View>
@@ -46,9 +46,22 @@ export function KeyField({ url, onKeyRemoved, ...fieldProps }) {
           {getHint(keyUrl, url)}
         </AppText>
         {hasSavedKey && (
-          <LinkButton label="Remove key" color="danger" onPress={removal.run} />
+          <LinkButton
+            label="Remove key"
+            color="danger"
+            onPress={() => setIsConfirming(true)}
+          />
         )}
       </View>
+      {isConfirming && (
+        <DeleteDialog
+          title="Remove this key?"
+          message="If the server needs it, new notes will wait in Inbox until you enter it again."
+          confirmLabel="Remove"
+          onConfirm={removeKey}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </View>
   );
 }

@@ -146,12 +146,24 @@ test('saving the right key files the note that failed without it', async () => {
   });
 });
 
-test('Remove key deletes the saved key', async () => {
+test('cancelling Remove key keeps the saved key', async () => {
   const services = await createServicesWithNoServer();
   await services.server.saveServer(SAVED_FORM);
   await openServerForm(services);
 
   await pressControl('Remove key');
+  await pressControl('Cancel');
+
+  expect(await services.keychain.getCredential()).not.toBeNull();
+});
+
+test('confirming Remove key deletes the saved key', async () => {
+  const services = await createServicesWithNoServer();
+  await services.server.saveServer(SAVED_FORM);
+  await openServerForm(services);
+
+  await pressControl('Remove key');
+  await pressControl('Remove');
 
   expect(await screen.findByPlaceholderText('Optional')).toBeOnTheScreen();
   expect(await services.keychain.getCredential()).toBeNull();

@@ -20,6 +20,11 @@ export async function loadPreviewAdapters() {
       ),
   };
   const adapters = createFakeAdapters({ storage });
+  // The app asks for this permission only once, and a reload creates a new notifier.
+  const isReload = storage.items.size > 0;
+  if (isReload) {
+    adapters.notifier.setAllowed(true);
+  }
   return {
     ...adapters,
     documentPicker: createFakeDocumentPicker(adapters, browserFileDialogs),

@@ -1,5 +1,6 @@
 import { dictate } from '../../../test/browser/dictate';
 import { createLongTitledNote, createNote } from '../../../test/browser/notes';
+import { stallAtWrite } from '../../../test/browser/stallAtWrite';
 
 const VET_NOTE = 'Vet visit for Miso';
 const LIST_NOTE = 'Weekend groceries';
@@ -94,6 +95,7 @@ const contentScenarios = [
   onNewNote('note-done', ['Call the plumber tomorrow at 3 about the tap'], {
     run: app => app.press('Mark as done'),
   }),
+  onNewNote('note-repeating', ['Take the pills every day at 8am']),
   onNewNote('note-several-reminders', [
     'Dentist on Friday at 9am',
     'Check-up on January 29 at 2pm',
@@ -197,6 +199,12 @@ async function takePhoto(app, pickerStatus) {
   await pressControls(app, 'Add photo', 'Take a photo');
 }
 
+async function stallPhotoCopy(app) {
+  await stallAtWrite(app, 0);
+  await takePhoto(app, 'picked');
+  await app.getControl('Add photo').getByRole('progressbar').waitFor();
+}
+
 async function deleteFirstPhotoFile(app) {
   const { photos } = await getNewestNote(app);
   await app.callService('photos.deleteFiles', [photos[0]]);
@@ -204,6 +212,8 @@ async function deleteFirstPhotoFile(app) {
 
 const photoScenarios = [
   onSampleNote('photo-source-menu', VET_NOTE, app => app.press('Add photo')),
+  onSampleNote('photo-adding', VET_NOTE, stallPhotoCopy),
+  onSampleNote('photo-adding-first', LIST_NOTE, stallPhotoCopy),
   onSampleNote('photo-viewer', VET_NOTE, app => app.press('Open photo 1')),
   onSampleNote('photo-delete-confirmation', VET_NOTE, app =>
     pressControls(app, 'Open photo 2', 'Delete'),

@@ -2,6 +2,7 @@ import {
   chooseBackupFile,
   downloadFile,
 } from '../../../test/browser/backupFiles';
+import { stallAtWrite } from '../../../test/browser/stallAtWrite';
 
 async function pressAndWait(app, label, expectedText) {
   await app.press(label);
@@ -22,12 +23,6 @@ async function openBackupOnNewPhone(app) {
   await chooseBackupFile(app, file);
   await app.waitForText('Add what’s missing');
 }
-
-/** Holds an operation in its progress state. */
-const stallAtWrite = (app, writeIndex) =>
-  app.page.evaluate(
-    `void window.saykeep.services.writeFaults.crashAtWrite(${writeIndex})`,
-  );
 
 const STATES = {
   main: app => app.waitForText('Review schedule'),

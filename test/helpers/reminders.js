@@ -51,3 +51,8 @@ export async function listDueTimes(services) {
 export function listScheduledTimes(services) {
   return services.notifier.listScheduled().map(formatDueTime);
 }
+
+/** The argument of `addReminder` and `updateReminder` for a local ISO `time`. */
+export function createReminderInput(time, frequency) {
+  return { dueAt: Date.parse(time), frequency };
+}

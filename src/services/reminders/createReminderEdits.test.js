@@ -1,6 +1,7 @@
 import { createNote } from '../../../test/helpers/notes';
 import {
   createReminder,
+  createReminderInput,
   createReminderServices,
   listDueTimes,
 } from '../../../test/helpers/reminders';
@@ -11,11 +12,6 @@ let reminders;
 beforeEach(async () => {
   services = await createReminderServices({ now: '2027-01-13T10:00' });
   ({ reminders } = services);
-});
-
-const createInput = (time, frequency) => ({
-  dueAt: Date.parse(time),
-  frequency,
 });
 
 describe('adding and editing', () => {
@@ -32,7 +28,7 @@ describe('adding and editing', () => {
     const note = await createNote(services, ['Call the vet tomorrow at 3pm']);
 
     await expect(
-      reminders.addReminder(note.id, createInput('2027-01-14T15:00')),
+      reminders.addReminder(note.id, createReminderInput('2027-01-14T15:00')),
     ).rejects.toMatchObject({ code: 'duplicateReminder' });
   });
 
@@ -46,7 +42,7 @@ describe('adding and editing', () => {
     await expect(
       reminders.addReminder(
         note.id,
-        createInput('2027-02-01T08:00', frequency),
+        createReminderInput('2027-02-01T08:00', frequency),
       ),
     ).rejects.toMatchObject({ code: 'duplicateReminder' });
   });
@@ -63,7 +59,7 @@ describe('adding and editing', () => {
     const { id } = await createReminder(services, '2027-01-13T15:00');
     await reminders.completeReminder(id);
 
-    await reminders.updateReminder(id, createInput('2027-01-14T15:00'));
+    await reminders.updateReminder(id, createReminderInput('2027-01-14T15:00'));
 
     expect(await listDueTimes(services)).toEqual(['2027-01-14T15:00']);
   });
@@ -75,7 +71,7 @@ describe('adding and editing', () => {
 
     await reminders.updateReminder(
       id,
-      createInput('2027-01-14T08:00', 'weekly'),
+      createReminderInput('2027-01-14T08:00', 'weekly'),
     );
     await reminders.completeReminder(id);
 
@@ -90,7 +86,7 @@ describe('adding and editing', () => {
 
     await reminders.updateReminder(
       id,
-      createInput('2027-02-28T11:00', 'monthly'),
+      createReminderInput('2027-02-28T11:00', 'monthly'),
     );
     await reminders.completeReminder(id);
 

@@ -1,6 +1,7 @@
 import { createNote } from '../../../test/helpers/notes';
 import {
   createReminder,
+  createReminderInput,
   createReminderServices,
   listDueTimes,
 } from '../../../test/helpers/reminders';
@@ -13,17 +14,12 @@ beforeEach(async () => {
   ({ reminders } = services);
 });
 
-const createInput = (time, frequency) => ({
-  dueAt: Date.parse(time),
-  frequency,
-});
-
 const addSentence = (noteId, text) =>
   services.capture.captureNote({ text, source: 'keyboard', noteId });
 
 test('saying the time of an edited hand-added reminder keeps one', async () => {
   const { id, noteId } = await createReminder(services, '2027-01-14T15:00');
-  await reminders.updateReminder(id, createInput('2027-01-14T17:00'));
+  await reminders.updateReminder(id, createReminderInput('2027-01-14T17:00'));
 
   await addSentence(noteId, 'Vet tomorrow at 5pm');
 
@@ -46,7 +42,7 @@ test('adding the former time of a snoozed spoken reminder keeps both', async () 
   const note = await createNote(services, ['Call the vet today at 3pm']);
   await reminders.snoozeReminder(note.reminders[0].id, 'hour');
 
-  await reminders.addReminder(note.id, createInput('2027-01-13T15:00'));
+  await reminders.addReminder(note.id, createReminderInput('2027-01-13T15:00'));
 
   expect(await listDueTimes(services)).toEqual([
     '2027-01-13T15:00',
@@ -67,7 +63,10 @@ test('a reminder moved to the time of a removed one stays open', async () => {
 
 test('undoing a snooze onto another reminder of the note brings both back', async () => {
   const reminder = await createReminder(services, '2027-01-13T15:00');
-  await reminders.addReminder(reminder.noteId, createInput('2027-01-13T16:00'));
+  await reminders.addReminder(
+    reminder.noteId,
+    createReminderInput('2027-01-13T16:00'),
+  );
   await reminders.snoozeReminder(reminder.id, 'hour');
 
   await reminders.restoreReminder(reminder);
@@ -97,7 +96,7 @@ test('stopping a repeat that was said twice stops both', async () => {
 
   await reminders.updateReminder(
     note.reminders[0].id,
-    createInput('2027-01-14T08:00'),
+    createReminderInput('2027-01-14T08:00'),
   );
 
   const { items } = await reminders.listReminders();
@@ -124,7 +123,7 @@ test('saying the former time of an edited spoken reminder keeps both', async () 
   const note = await createNote(services, ['Call the vet tomorrow at 3pm']);
   await reminders.updateReminder(
     note.reminders[0].id,
-    createInput('2027-01-18T09:00'),
+    createReminderInput('2027-01-18T09:00'),
   );
 
   await addSentence(note.id, 'Vet tomorrow at 3pm');
@@ -139,7 +138,7 @@ test('saying the time of an edited spoken reminder keeps one', async () => {
   const note = await createNote(services, ['Call the vet tomorrow at 3pm']);
   await reminders.updateReminder(
     note.reminders[0].id,
-    createInput('2027-01-14T17:00'),
+    createReminderInput('2027-01-14T17:00'),
   );
 
   await addSentence(note.id, 'Vet tomorrow at 5pm');
@@ -166,7 +165,7 @@ test('a new time for a done reminder is not replaced by earlier rescheduling wor
   await addSentence(note.id, 'Check-up moved to Friday at 9am');
   services.clock.advanceTime(1000);
 
-  await reminders.updateReminder(id, createInput('2027-01-18T09:00'));
+  await reminders.updateReminder(id, createReminderInput('2027-01-18T09:00'));
 
   expect(await listDueTimes(services)).toEqual([
     '2027-01-15T09:00',
